@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    test: {
+      plugins: [
+        '@babel/plugin-transform-dynamic-import',
+        '@babel/plugin-transform-modules-commonjs',
+      ],
+    },
+  },
+};

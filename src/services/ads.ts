@@ -1,0 +1,3 @@
+export interface AdSlotProps {
+  placement: 'home' | 'settings';
+}

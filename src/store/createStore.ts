@@ -1,0 +1,40 @@
+import {
+  combineSlices,
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services';
+import { configsSlice } from './configsSlice';
+import { deviceSlice } from './deviceSlice';
+import { historySlice } from './historySlice';
+import { recentUseSlice } from './recentUseSlice';
+import { settingsSlice } from './settingsSlice';
+
+const rootReducer = combineSlices(
+  configsSlice,
+  deviceSlice,
+  historySlice,
+  recentUseSlice,
+  settingsSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+  });
+}

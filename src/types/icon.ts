@@ -1,0 +1,3 @@
+import type { LucideIconName } from '@react-native-vector-icons/lucide/static';
+
+export type IconName = LucideIconName;
