@@ -3,10 +3,7 @@ module.exports = {
   env: {
     production: { plugins: ['react-native-paper/babel'] },
     test: {
-      plugins: [
-        '@babel/plugin-transform-dynamic-import',
-        '@babel/plugin-transform-modules-commonjs',
-      ],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
     },
   },
 };

@@ -7,5 +7,5 @@ export interface Analytics {
 }
 
 export interface CrashReporter {
-  reportError(error: Error): void | Promise<void>;
+  reportError(error: unknown): void | Promise<void>;
 }

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ENGINE_IDS, ENGINES, type EngineId } from '../constants/engines';
+import { useAppSelector } from '../hooks/useStore';
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { BottomSheet } from './BottomSheet';
+import { EngineBadge } from './EngineBadge';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+interface EngineSheetProps {
+  selectedEngineId: EngineId;
+  /** Runs after `onClose`. */
+  onSelect: (engineId: EngineId) => void;
+  onClose: () => void;
+}
+
+export function EngineSheet({
+  selectedEngineId,
+  onSelect,
+  onClose,
+}: EngineSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const prefixes = useAppSelector(state => state.settings.enginePrefixes);
+
+  const describeLimits = (engineId: EngineId): string | undefined => {
+    const { needsKey, suggestEndpoint } = ENGINES[engineId];
+    if (needsKey) {
+      return t('common.engines.needsKey');
+    }
+    return suggestEndpoint ? undefined : t('common.engines.noSuggestions');
+  };
+
+  return (
+    <BottomSheet title={t('common.engines.title')} onClose={onClose}>
+      <View role="radiogroup">
+        {ENGINE_IDS.map(engineId => {
+          const { name, privateFocused } = ENGINES[engineId];
+          const isSelected = engineId === selectedEngineId;
+          const limits = describeLimits(engineId);
+          const details = [
+            privateFocused && t('common.engines.privacyFocused'),
+            limits,
+          ];
+          return (
+            <View
+              key={engineId}
+              style={[
+                styles.option,
+                isSelected && { backgroundColor: colors.primaryContainer },
+              ]}
+            >
+              <ListRow
+                role="radio"
+                aria-label={name}
+                aria-checked={isSelected}
+                accessibilityHint={details.filter(Boolean).join('. ')}
+                title={name}
+                subtitle={limits}
+                leading={<EngineBadge engineId={engineId} />}
+                trailing={
+                  <>
+                    {privateFocused && (
+                      <Icon name="shield-check" size={18} color="primary" />
+                    )}
+                    <Badge label={`!${prefixes[engineId]}`} />
+                  </>
+                }
+                onPress={() => {
+                  onClose();
+                  onSelect(engineId);
+                }}
+              />
+            </View>
+          );
+        })}
+      </View>
+      <View aria-hidden style={styles.legend}>
+        <Icon name="shield-check" size={16} color="primary" />
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('common.engines.privacyFocused')}
+        </AppText>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { borderRadius: 16 },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+});

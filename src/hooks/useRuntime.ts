@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import type { Runtime } from '../runtime';
+import type { Services } from '../services';
+import { useRequiredContext } from './useRequiredContext';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
