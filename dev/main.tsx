@@ -1,0 +1,36 @@
+import { createRoot } from 'react-dom/client';
+import { createRuntime } from '../src/runtime';
+import { waitUntilLoaded } from '../src/store/waitUntilLoaded';
+import { createFakeServices } from './fakes/createFakeServices';
+import { PhoneScreen } from './PhoneScreen';
+import { parsePreviewOptions } from './previewOptions';
+import { seedSearches } from './sample/searches';
+import { seedWidgets } from './sample/widgets';
+
+async function startPreview(): Promise<void> {
+  const options = parsePreviewOptions(location.search);
+  const services = createFakeServices(options);
+  const runtime = createRuntime(services);
+  await waitUntilLoaded(runtime.store);
+
+  if (!options.isFreshInstall) {
+    seedSearches(runtime);
+    await seedWidgets(runtime);
+  }
+  if (options.start !== 'launcher' && options.start !== 'app') {
+    services.searchWindow.launch({ route: options.start });
+  }
+
+  // The control panel, browser flows and screenshots drive the fakes through this.
+  Object.assign(window, { perch: { services, runtime } });
+  window.parent.postMessage('phoneReady', location.origin);
+  createRoot(document.getElementById('root')!).render(
+    <PhoneScreen
+      runtime={runtime}
+      services={services}
+      startsInApp={options.start === 'app'}
+    />,
+  );
+}
+
+startPreview();
