@@ -1,5 +1,4 @@
 import {
-  combineSlices,
   configureStore,
   type EnhancedStore,
   type ThunkAction,
@@ -7,19 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services';
-import { configsSlice } from './configsSlice';
-import { deviceSlice } from './deviceSlice';
-import { historySlice } from './historySlice';
-import { recentUseSlice } from './recentUseSlice';
-import { settingsSlice } from './settingsSlice';
-
-const rootReducer = combineSlices(
-  configsSlice,
-  deviceSlice,
-  historySlice,
-  recentUseSlice,
-  settingsSlice,
-);
+import { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

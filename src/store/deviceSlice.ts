@@ -4,7 +4,7 @@ import type { PermissionId } from '../types/permission';
 import type { WidgetBinding } from '../types/widget';
 
 /** State that Android owns. It is read on each resume and never persisted. */
-export interface DeviceState {
+interface DeviceState {
   isOnline: boolean;
   /** Null until the first read. */
   grantedPermissions: PermissionId[] | null;
@@ -25,7 +25,13 @@ export const deviceSlice = createSlice({
   initialState,
   reducers: {
     deviceStateRead(device, { payload }: PayloadAction<Partial<DeviceState>>) {
-      Object.assign(device, payload);
+      // Each resume rereads equal arrays; keeping the old ones avoids re-renders.
+      const changedFields = Object.entries(payload).filter(
+        ([field, value]) =>
+          JSON.stringify(value) !==
+          JSON.stringify(device[field as keyof DeviceState]),
+      );
+      Object.assign(device, Object.fromEntries(changedFields));
     },
   },
 });

@@ -2,6 +2,11 @@ import type { PermissionId } from '../types/permission';
 import type { WidgetConfig } from '../types/widget';
 import type { RootState } from './createStore';
 
+/** True until the first attempt to load stored data has ended. */
+export function selectIsLoading(state: RootState): boolean {
+  return state.persistence.loadStatus === 'loading';
+}
+
 export function selectHasPermission(
   state: RootState,
   permission: PermissionId,

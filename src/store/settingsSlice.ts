@@ -1,6 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_ENGINE_ID, ENGINE_IDS, ENGINES } from '../constants/engines';
-import type { AppSettings } from '../types/settings';
+import {
+  DEFAULT_ENGINE_ID,
+  ENGINE_IDS,
+  ENGINES,
+  type EngineId,
+} from '../constants/engines';
+import type { AppSettings, LocalSourceId } from '../types/settings';
 
 export const DEFAULT_SETTINGS: AppSettings = {
   defaultEngineId: DEFAULT_ENGINE_ID,
@@ -15,15 +20,41 @@ export const DEFAULT_SETTINGS: AppSettings = {
   contactsPromptDismissed: false,
 };
 
+/** Applies while the user's choice is unknown, so that no query is sent against it. */
+export const FALLBACK_SETTINGS: AppSettings = {
+  ...DEFAULT_SETTINGS,
+  suggestionsEnabled: false,
+};
+
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: DEFAULT_SETTINGS,
+  initialState: FALLBACK_SETTINGS,
   reducers: {
     settingsChanged(
       settings,
       { payload }: PayloadAction<Partial<AppSettings>>,
     ) {
       Object.assign(settings, payload);
+    },
+    enginePrefixChanged(
+      { enginePrefixes },
+      { payload }: PayloadAction<{ engineId: EngineId; prefix: string }>,
+    ) {
+      // A replayed change was validated against the default prefixes.
+      if (!Object.values(enginePrefixes).includes(payload.prefix)) {
+        enginePrefixes[payload.engineId] = payload.prefix;
+      }
+    },
+    sourceToggled(
+      settings,
+      {
+        payload,
+      }: PayloadAction<{ sourceId: LocalSourceId; isEnabled: boolean }>,
+    ) {
+      settings.enabledSources[payload.sourceId] = payload.isEnabled;
+      if (payload.sourceId === 'contacts' && payload.isEnabled) {
+        settings.contactsPromptDismissed = false;
+      }
     },
     appHidden(settings, { payload: appId }: PayloadAction<string>) {
       if (!settings.hiddenAppIds.includes(appId)) {
@@ -36,5 +67,10 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { settingsChanged, appHidden, appRestored } =
-  settingsSlice.actions;
+export const {
+  settingsChanged,
+  enginePrefixChanged,
+  sourceToggled,
+  appHidden,
+  appRestored,
+} = settingsSlice.actions;
