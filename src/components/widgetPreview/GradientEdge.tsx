@@ -1,0 +1,47 @@
+import { memo, Suspense, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useRuntime';
+import { METRICS } from '../../widget/metrics';
+import { EDGE_COLORS } from '../../widget/palettes';
+
+interface GradientEdgeProps {
+  cornerRadius: number;
+}
+
+/** Lumen's edge, built as in widget_bar.xml: two clipped outlines joined by gradient lines. */
+export const GradientEdge = memo(function GradientEdge({
+  cornerRadius,
+}: GradientEdgeProps): ReactElement {
+  const { Gradient } = useServices().views;
+  const outlineStyle = [styles.outline, { borderRadius: cornerRadius }];
+  return (
+    <View style={styles.edge}>
+      <View style={styles.cap}>
+        <View style={[outlineStyle, styles.leftOutline]} />
+      </View>
+      <View style={styles.lines}>
+        <Suspense>
+          <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
+          <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
+        </Suspense>
+      </View>
+      <View style={styles.cap}>
+        <View style={[outlineStyle, styles.rightOutline]} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  cap: { width: METRICS.edgeCapWidth, overflow: 'hidden' },
+  outline: {
+    flex: 1,
+    width: METRICS.edgeOutlineWidth,
+    borderWidth: METRICS.edgeWidth,
+  },
+  leftOutline: { alignSelf: 'flex-start', borderColor: EDGE_COLORS[0] },
+  rightOutline: { alignSelf: 'flex-end', borderColor: EDGE_COLORS[2] },
+  lines: { flex: 1, justifyContent: 'space-between' },
+  line: { height: METRICS.edgeWidth },
+});
