@@ -2,6 +2,7 @@ import {
   getTextBeforeArguments,
   isMemberOfSpecSubclass,
   mayHaveAndroidReceiver,
+  mayHaveAndroidSupertype,
 } from './kotlinScope.mjs';
 import { listMatches } from './kotlinSources.mjs';
 
@@ -18,8 +19,8 @@ const INFIX_OPERAND_END =
 const NUMBER_MISMATCH =
   /actual type is '(Int|Long|Float|Double)', but '(?!\1)(Int|Long|Float|Double)' was/;
 
-function isImported(source, name) {
-  return source.imports.some(path => path.split(/[. ]/).at(-1) === name);
+function listImportedNames(source) {
+  return source.imports.map(importPath => importPath.split(/[. ]/).at(-1));
 }
 
 /** The app's types that have no supertype, so all their members are known. */
@@ -53,7 +54,18 @@ function listReceiverTypes(source, linePrefix) {
 export function createDiagnosticFilter(sources) {
   const sourcesByPath = new Map(sources.map(s => [s.filePath, s]));
   const selfContainedTypes = new Set(listSelfContainedTypes(sources));
-  const topLevelNames = new Set(sources.flatMap(s => s.topLevelNames));
+  const importableNames = new Set(
+    sources.flatMap(source => [
+      ...source.topLevelNames,
+      ...listImportedNames(source).filter(name => TYPE_NAME.test(name)),
+    ]),
+  );
+  // An import of a typealias for an Android type is unresolved too.
+  const declaredImportLines = new Set(
+    sources.flatMap(({ packageName, topLevelNames }) =>
+      topLevelNames.map(name => `import ${packageName}.${name}`),
+    ),
+  );
   const declaredCallables = new Set(
     sources.flatMap(({ text }) =>
       listMatches(text, /\b(?:fun|class) (?:<.*?> )?(\w+)[(<]/g),
@@ -63,7 +75,7 @@ export function createDiagnosticFilter(sources) {
   function isUnresolvedAppName({ source, lines, lineIndex, prefix, message }) {
     const name = message.match(/^Unresolved reference '(\w+)'\.$/)?.[1];
     const isAtName = lines[lineIndex].startsWith(name, prefix.length);
-    if (!name || !isAtName || isImported(source, name)) {
+    if (!name || !isAtName || listImportedNames(source).includes(name)) {
       return false;
     }
     if (QUALIFIER_END.test(prefix)) {
@@ -77,11 +89,13 @@ export function createDiagnosticFilter(sources) {
     if (NAMES_FROM_OUTSIDE.includes(name) || INFIX_OPERAND_END.test(prefix)) {
       return false;
     }
-    return (
-      TYPE_NAME.test(name) ||
-      topLevelNames.has(name) ||
-      !mayHaveAndroidReceiver(lines, lineIndex, prefix)
-    );
+    if (importableNames.has(name)) {
+      return true;
+    }
+    // Only a supertype brings nested types, such as View.MeasureSpec, into scope.
+    return TYPE_NAME.test(name)
+      ? !mayHaveAndroidSupertype(lines, lineIndex)
+      : !mayHaveAndroidReceiver(lines, lineIndex, prefix);
   }
 
   function isInCallToAppCode({ lines, lineIndex, prefix }) {
@@ -109,7 +123,10 @@ export function createDiagnosticFilter(sources) {
     const location = { source, lines, lineIndex, prefix, message };
     switch (name) {
       case 'UNRESOLVED_IMPORT':
-        return RESOLVABLE_IMPORT.test(lines[lineIndex]);
+        return (
+          RESOLVABLE_IMPORT.test(lines[lineIndex]) &&
+          !declaredImportLines.has(lines[lineIndex])
+        );
       case 'UNRESOLVED_REFERENCE':
         return isUnresolvedAppName(location);
       case 'INVISIBLE_REFERENCE':

@@ -3,6 +3,7 @@
 const SUPERTYPE_LIST = / :( |$)/;
 const SPEC_AS_ONLY_SUPERTYPE = / : Native\w+Spec\(\w*\) \{$/;
 const EXTENSION_DECLARATION = /\b(fun|va[lr]) (<.*?> )?[\w<>?, ]+\./;
+const RECEIVER_FUNCTION = /\b(apply|run|with|edit|build\w+)\b.*\{/;
 const BLOCK_WITHOUT_RECEIVER =
   /\b(class|object|interface|fun|init|if|else|when|for|while|try|catch|finally)\b[^{]*\{$|^\s*\)(: .*)? \{$|-> \{$|\.(let|also|use|map|mapNotNull|filter|forEach|any|all) \{[^{]*$/;
 
@@ -25,15 +26,25 @@ function listEnclosingLines(lines, lineIndex) {
   return enclosingLines;
 }
 
+function mayDeclareAndroidSupertype(line) {
+  return SUPERTYPE_LIST.test(line) && !SPEC_AS_ONLY_SUPERTYPE.test(line);
+}
+
 function mayIntroduceReceiver(line) {
-  if (SPEC_AS_ONLY_SUPERTYPE.test(line)) {
-    return false;
-  }
+  const opensUnknownBlock =
+    line.includes('{') &&
+    !BLOCK_WITHOUT_RECEIVER.test(line) &&
+    !SPEC_AS_ONLY_SUPERTYPE.test(line);
   return (
-    SUPERTYPE_LIST.test(line) ||
+    opensUnknownBlock ||
+    mayDeclareAndroidSupertype(line) ||
     EXTENSION_DECLARATION.test(line) ||
-    (line.includes('{') && !BLOCK_WITHOUT_RECEIVER.test(line))
+    RECEIVER_FUNCTION.test(line)
   );
+}
+
+export function mayHaveAndroidSupertype(lines, lineIndex) {
+  return listEnclosingLines(lines, lineIndex).some(mayDeclareAndroidSupertype);
 }
 
 /**
