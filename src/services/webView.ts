@@ -5,8 +5,15 @@ export interface WebPageState {
   canGoBack: boolean;
 }
 
-/** `crashed` leaves the view unusable, so it must be mounted again. */
-export type WebViewFailure = 'unreachable' | 'insecure' | 'crashed';
+export interface WebViewFailure {
+  /**
+   * `unreachable` replaces the page with an error page, `insecure` leaves the
+   * previous page in the view, and `crashed` leaves the view unusable.
+   */
+  kind: 'unreachable' | 'insecure' | 'crashed';
+  /** The URL that failed to load. Omitted for `crashed`. */
+  url?: string;
+}
 
 export interface PrivateWebViewHandle {
   goBack(): void;
@@ -20,7 +27,7 @@ export interface PrivateWebViewProps {
   initialUrl: string;
   /** Decides on each later navigation. */
   shouldLoadUrl(url: string): boolean;
-  /** Also reports a page that failed to load. */
+  /** Reports each committed navigation, including one to an error page. */
   onPageChange(page: WebPageState): void;
   /** From 0 to 1. */
   onProgress(progress: number): void;
