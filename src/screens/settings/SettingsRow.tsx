@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import type { IconName } from '../../types/icon';
+
+interface SettingsRowProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function SettingsRow({
+  icon,
+  trailing = <Icon name="chevron-right" size={20} color="onSurfaceVariant" />,
+  ...rowProps
+}: SettingsRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} />}
+      trailing={trailing}
+    />
+  );
+}

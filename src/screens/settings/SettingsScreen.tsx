@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { AdBanner } from '../../components/AdBanner';
+import { StorageNotice } from '../../components/StorageNotice';
+import { TabScreen } from '../../components/TabScreen';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsLoading } from '../../store/selectors';
+import { AccessSection } from './AccessSection';
+import { HistorySection } from './HistorySection';
+import { SearchSection } from './SearchSection';
+import { SourcesSection } from './SourcesSection';
+import { ThemeSection } from './ThemeSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isLoading = useAppSelector(selectIsLoading);
+  return (
+    <TabScreen title={t('settings.title')}>
+      {contentStyle => (
+        <ScrollView contentContainerStyle={contentStyle}>
+          <StorageNotice />
+          {!isLoading && (
+            <>
+              <SearchSection />
+              <HistorySection />
+              <ThemeSection />
+              <SourcesSection />
+              <AccessSection />
+              <AdBanner placement="settings" />
+            </>
+          )}
+        </ScrollView>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PermissionSheet } from '../../components/PermissionSheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectHasPermission } from '../../store/selectors';
+import { sourceToggled } from '../../store/settingsSlice';
+import type { IconName } from '../../types/icon';
+import type { PermissionId } from '../../types/permission';
+import type { LocalSourceId } from '../../types/settings';
+
+const SOURCES: Record<
+  LocalSourceId,
+  { icon: IconName; permission?: PermissionId }
+> = {
+  apps: { icon: 'layout-grid' },
+  contacts: { icon: 'users-round', permission: 'contacts' },
+  settings: { icon: 'settings' },
+  files: { icon: 'folder', permission: 'allFiles' },
+};
+
+interface SourceRowProps {
+  sourceId: LocalSourceId;
+}
+
+export function SourceRow({ sourceId }: SourceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { icon, permission } = SOURCES[sourceId];
+  const isOn = useAppSelector(state => state.settings.enabledSources[sourceId]);
+  const needsAccess = useAppSelector(
+    state => !!permission && !selectHasPermission(state, permission),
+  );
+  const [isAskingAccess, setIsAskingAccess] = useState(false);
+
+  const toggleSource = (isEnabled: boolean): void => {
+    dispatch(sourceToggled({ sourceId, isEnabled }));
+    setIsAskingAccess(isEnabled && needsAccess);
+  };
+
+  return (
+    <>
+      <SwitchRow
+        icon={icon}
+        title={t(`settings.sources.${sourceId}.title`)}
+        subtitle={
+          isOn && needsAccess
+            ? t('settings.sources.needsAccess')
+            : t(`settings.sources.${sourceId}.hint`)
+        }
+        isOn={isOn}
+        onChange={toggleSource}
+      />
+      {isAskingAccess && permission && (
+        <PermissionSheet
+          permission={permission}
+          onClose={() => setIsAskingAccess(false)}
+        />
+      )}
+    </>
+  );
+}
