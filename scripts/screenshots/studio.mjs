@@ -1,0 +1,126 @@
+const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
+const selectTab = (page, name) => page.getByRole('tab', { name }).click();
+const toggleTile = (page, name) =>
+  page.getByRole('checkbox', { name, exact: true }).click();
+const scrollTo = (locator, block = 'start') =>
+  locator.evaluate(
+    (element, position) => element.scrollIntoView({ block: position }),
+    block,
+  );
+const findHeading = (page, name) =>
+  page.getByRole('heading', { name, exact: true });
+
+async function useTemplate(page, name) {
+  await selectTab(page, 'Templates');
+  await pressButton(page, `Use ${name}`);
+}
+
+async function openPicker(page, category) {
+  await pressButton(page, 'New widget');
+  await pressButton(page, 'Buttons');
+  await selectTab(page, category);
+}
+
+async function openActions(page) {
+  await page
+    .getByRole('button', { name: /^More for/ })
+    .first()
+    .click();
+}
+
+function createScene(name, switches, prepare) {
+  return { name, query: `start=app&${switches}`, prepare };
+}
+
+export const scenes = [
+  createScene('home', ''),
+  createScene('home-empty', 'fresh'),
+  createScene('templates', '', page => selectTab(page, 'Templates')),
+  createScene('editor', '', page => useTemplate(page, 'Music deck')),
+  createScene('picker', '', page => openPicker(page, 'Device')),
+  createScene('editor-mixer', '', async page => {
+    await pressButton(page, 'New widget');
+    await page.getByRole('radio', { name: 'Violet' }).click();
+    await pressButton(page, 'Mix a colour');
+    await scrollTo(findHeading(page, 'Colour'));
+  }),
+  createScene('editor-sliders', '', async page => {
+    await useTemplate(page, 'Music deck');
+    await scrollTo(page.getByText('Wallpaper colours'));
+  }),
+  createScene('editor-notes', 'fresh', async page => {
+    await pressButton(page, 'New widget');
+    await page.getByRole('switch', { name: 'Recent apps' }).click();
+    await page.getByRole('switch', { name: 'Now playing' }).click();
+    await pressButton(page, 'Cancel');
+    await scrollTo(findHeading(page, 'On the bar'));
+  }),
+  createScene('editor-invalid', '', async page => {
+    await pressButton(page, 'New widget');
+    await page.getByLabel('Hex colour').fill('teal');
+    await pressButton(page, 'Save');
+    await scrollTo(findHeading(page, 'Colour'));
+  }),
+  createScene('editor-end', '', async page => {
+    await page
+      .getByRole('button', { name: /^Edit / })
+      .first()
+      .click();
+    await scrollTo(page.getByRole('button', { name: 'Delete widget' }));
+  }),
+  createScene('editor-discard', '', async page => {
+    await pressButton(page, 'New widget');
+    await page.getByRole('radio', { name: 'Lumen' }).click();
+    await pressButton(page, 'Back');
+  }),
+  createScene('picker-states', 'fresh&api=27', async page => {
+    await openPicker(page, 'Device');
+    await toggleTile(page, 'Power menu');
+    await pressButton(page, 'Cancel');
+    await scrollTo(page.getByRole('button', { name: 'Reorder Flashlight' }));
+  }),
+  createScene('picker-full', '', async page => {
+    await useTemplate(page, 'Travel kit');
+    await pressButton(page, 'Buttons');
+    for (const name of ['App search', 'File search', 'Private search']) {
+      await toggleTile(page, name);
+    }
+  }),
+  createScene('picker-link', '', async page => {
+    await openPicker(page, 'Search');
+    await pressButton(page, 'URL or query');
+    await page.getByLabel('Web address or search').fill('bbc.co.uk/weather');
+  }),
+  createScene('picker-phone', '', async page => {
+    await openPicker(page, 'Navigation');
+    await pressButton(page, 'Speed dial');
+    await page.getByLabel('Phone number').fill('Mum');
+    await pressButton(page, 'Add button');
+  }),
+  createScene('picker-app', '', async page => {
+    await openPicker(page, 'Navigation');
+    await pressButton(page, 'Open an app');
+  }),
+  createScene('home-actions', '', openActions),
+  createScene('pin-offer', 'fresh', async page => {
+    await pressButton(page, 'New widget');
+    await pressButton(page, 'Save');
+  }),
+  createScene('pin-instructions', 'fresh', async page => {
+    await page.evaluate(() => {
+      window.perch.services.widgets.canPin = false;
+    });
+    await pressButton(page, 'Add to home screen');
+  }),
+  {
+    name: 'choose-config',
+    query: '',
+    prepare: page =>
+      page.evaluate(() => {
+        const { searchWindow, widgets } = window.perch.services;
+        const [{ widgetId }] = widgets.bindings;
+        searchWindow.launch({ route: 'chooseWidgetConfig', widgetId });
+      }),
+  },
+];

@@ -1,0 +1,39 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { LoadingIndicator } from '../components/LoadingIndicator';
+import { WindowShell } from '../components/root/WindowShell';
+import { useServices } from '../hooks/useRuntime';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsLoading } from '../store/selectors';
+import { RootNavigator } from './RootNavigator';
+import type { RootRoutes } from './routes';
+
+/** MainActivity's window. Back closes the top sheet, then the top screen. */
+export function MainWindow(): ReactElement {
+  const { searchWindow } = useServices();
+  const themeMode = useAppSelector(state => state.settings.appTheme);
+  const isLoading = useAppSelector(selectIsLoading);
+  const isSearchResumed = useSyncExternalStore(
+    searchWindow.onStateChange,
+    () => searchWindow.getState().isResumed,
+  );
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  return (
+    <WindowShell
+      themeMode={themeMode}
+      isResumed={!isSearchResumed}
+      onUnhandledBack={canGoBack ? navigationRef.goBack : undefined}
+    >
+      {isLoading ? (
+        <LoadingIndicator />
+      ) : (
+        <RootNavigator
+          navigationRef={navigationRef}
+          onRouteChange={() => setCanGoBack(navigationRef.canGoBack())}
+        />
+      )}
+    </WindowShell>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useServices } from '../../hooks/useRuntime';
+import { ColorMixer } from './ColorMixer';
+import { ColorSwatch } from './ColorSwatch';
+import { HexField } from './HexField';
+import { useDraftSelector, useDraftStore } from './useDraft';
+
+const WALLPAPER_COLORS_API = 31;
+
+const SWATCHES = [
+  { name: 'automatic', colorHex: null },
+  { name: 'midnight', colorHex: '#0B0F1A' },
+  { name: 'cream', colorHex: '#FFF6EE' },
+  { name: 'sky', colorHex: '#DCEAFF' },
+  { name: 'green', colorHex: '#1F9D62' },
+  { name: 'violet', colorHex: '#7B5BE0' },
+] as const;
+
+export function ColorSection(): ReactElement {
+  const { t } = useTranslation();
+  const { apiLevel } = useServices().device;
+  const { updateDraft } = useDraftStore();
+  const usesWallpaper = useDraftSelector(draft => draft.dynamicColor);
+  const [isMixerOpen, setIsMixerOpen] = useState(false);
+
+  return (
+    <Section title={t('editor.colour.title')}>
+      <Card hasDividers>
+        <View style={styles.picker}>
+          <View
+            role="radiogroup"
+            aria-label={t('editor.colour.title')}
+            style={styles.swatches}
+          >
+            {SWATCHES.map(({ name, colorHex }) => (
+              <ColorSwatch
+                key={name}
+                label={t(`editor.colour.swatches.${name}`)}
+                colorHex={colorHex}
+              />
+            ))}
+          </View>
+          <View style={styles.custom}>
+            <View style={styles.hexField}>
+              <HexField />
+            </View>
+            <Button
+              label={t('editor.colour.mix')}
+              aria-label={t('editor.colour.mixLabel')}
+              aria-expanded={isMixerOpen}
+              icon={isMixerOpen ? 'chevron-up' : 'palette'}
+              variant={isMixerOpen ? 'tonal' : 'neutral'}
+              onPress={() => setIsMixerOpen(!isMixerOpen)}
+              style={styles.mixButton}
+            />
+          </View>
+          {isMixerOpen && <ColorMixer />}
+        </View>
+        {apiLevel >= WALLPAPER_COLORS_API && (
+          <SwitchRow
+            icon="wallpaper"
+            title={t('editor.colour.wallpaper')}
+            subtitle={t('editor.colour.wallpaperHint')}
+            isOn={usesWallpaper}
+            onChange={dynamicColor =>
+              updateDraft({ dynamicColor, hexText: null })
+            }
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 12, padding: 16, paddingTop: 12 },
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -4,
+  },
+  custom: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  hexField: { flex: 1 },
+  mixButton: { minHeight: 50, borderRadius: 14 },
+});

@@ -1,0 +1,81 @@
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { useSpring } from '../../hooks/useSpring';
+import { useTheme } from '../../hooks/useTheme';
+import { DragHandle } from './DragHandle';
+
+interface ReorderableRowProps {
+  name: string;
+  index: number;
+  rowCount: number;
+  /** `lifted` is the row under the finger; `yielding` is any other row meanwhile. */
+  dragState: 'idle' | 'lifted' | 'yielding';
+  /** The translation that makes room for the lifted row. */
+  shift: number;
+  onHeightChange: (height: number) => void;
+  /** Returns the translation to draw, which keeps the row inside the list. */
+  onDrag: (translationY: number) => number;
+  onDrop: (translationY: number) => void;
+  onMove: (toIndex: number) => void;
+  children: ReactNode;
+}
+
+export function ReorderableRow({
+  dragState,
+  shift,
+  onHeightChange,
+  onDrag,
+  children,
+  ...handleProps
+}: ReorderableRowProps): ReactElement {
+  const { colors } = useTheme();
+  const startSpring = useSpring();
+  const [offset] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (dragState === 'yielding') {
+      startSpring(offset, shift);
+    }
+  }, [dragState, offset, shift, startSpring]);
+
+  // A drop changes the order, so the translation must end in the same commit.
+  useLayoutEffect(() => {
+    if (dragState === 'idle') {
+      offset.setValue(0);
+    }
+  }, [dragState, offset]);
+
+  return (
+    <Animated.View
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      style={[
+        dragState === 'lifted' && [
+          styles.lifted,
+          { backgroundColor: colors.surfaceVariant },
+        ],
+        { transform: [{ translateY: offset }] },
+      ]}
+    >
+      <View style={styles.row}>
+        <DragHandle
+          {...handleProps}
+          onDrag={translationY => offset.setValue(onDrag(translationY))}
+        />
+        {children}
+      </View>
+      <Divider />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  lifted: { zIndex: 1, boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' },
+});
