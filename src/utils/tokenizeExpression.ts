@@ -30,7 +30,7 @@ function convertToAscii(text: string): string {
  */
 export function tokenizeExpression(text: string): string[] {
   const expression = convertToAscii(text)
-    .replace(/= ?$/, '')
+    .replace(/[=] ?$/, '')
     .replace(/% ?of\b/gi, '%*')
     // The x of a hexadecimal literal such as 0x10 is not a multiplication.
     .replace(

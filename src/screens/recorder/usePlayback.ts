@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useRuntime';
+import { useSearchWindowState } from '../../hooks/useSearchWindowState';
+import { useToast } from '../../hooks/useToast';
+import type { Recording } from '../../services/recorder';
+
+export interface Playback {
+  recordingId: string;
+  isPlaying: boolean;
+  positionMs: number;
+}
+
+export interface PlaybackControls {
+  start: (recording: Recording) => void;
+  setPlaying: (isPlaying: boolean) => void;
+  seek: (positionMs: number) => void;
+  stop: () => void;
+}
+
+/** Playback pauses with the window, which covers a call, and stops with the screen. */
+export function usePlayback(): [Playback | null, PlaybackControls] {
+  const { t } = useTranslation();
+  const { player } = useServices().recorder;
+  const showToast = useToast();
+  const { isResumed } = useSearchWindowState();
+  const [playback, setPlayback] = useState<Playback | null>(null);
+  const latestCall = useRef<Promise<void>>(null);
+
+  const controls = useMemo((): PlaybackControls => {
+    const updatePlayback = (changes: Partial<Playback>): void =>
+      setPlayback(current => current && { ...current, ...changes });
+    // The player rejects a start that a later call supersedes; that is no failure.
+    const watchCall = (call: Promise<void>): void => {
+      latestCall.current = call;
+      call.catch(() => {
+        if (latestCall.current === call) {
+          setPlayback(null);
+          showToast(t('recorder.errors.play'));
+        }
+      });
+    };
+    const stop = (): void => {
+      setPlayback(null);
+      watchCall(player.stop());
+    };
+    return {
+      start({ id, fileUri }) {
+        setPlayback({ recordingId: id, isPlaying: true, positionMs: 0 });
+        watchCall(
+          player.start(fileUri, {
+            onProgress: positionMs => updatePlayback({ positionMs }),
+            onEnd: stop,
+          }),
+        );
+      },
+      setPlaying(isPlaying) {
+        updatePlayback({ isPlaying });
+        watchCall(isPlaying ? player.resume() : player.pause());
+      },
+      seek(positionMs) {
+        updatePlayback({ positionMs });
+        watchCall(player.seek(positionMs));
+      },
+      stop,
+    };
+  }, [player, showToast, t]);
+
+  const mustPause = !isResumed && playback?.isPlaying;
+  useEffect(() => {
+    if (mustPause) {
+      controls.setPlaying(false);
+    }
+  }, [controls, mustPause]);
+  useEffect(() => controls.stop, [controls]);
+
+  return [playback, controls];
+}

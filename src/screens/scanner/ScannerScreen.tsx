@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { PermissionSheet } from '../../components/PermissionSheet';
+import { useHasPermission } from '../../hooks/useHasPermission';
+import { useAppSelector } from '../../hooks/useStore';
+import { ToolScreen } from '../tools/ToolScreen';
+import { CameraScanner } from './CameraScanner';
+
+interface ScannerScreenProps {
+  onSearch: (text: string) => void;
+  onClose: () => void;
+}
+
+export function ScannerScreen({
+  onSearch,
+  onClose,
+}: ScannerScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const hasPermission = useHasPermission('camera');
+  const isPermissionKnown = useAppSelector(
+    ({ device }) => device.grantedPermissions !== null,
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      {hasPermission ? (
+        <CameraScanner onSearch={onSearch} onClose={onClose} />
+      ) : (
+        <ToolScreen title={t('scanner.title')} onClose={onClose}>
+          {isPermissionKnown ? (
+            <EmptyState
+              icon="scan-qr-code"
+              title={t('scanner.denied.title')}
+              message={t('scanner.denied.message')}
+            >
+              <Button
+                label={t('scanner.denied.action')}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            </EmptyState>
+          ) : (
+            <LoadingIndicator />
+          )}
+        </ToolScreen>
+      )}
+      {isSheetOpen && (
+        <PermissionSheet
+          permission="camera"
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import NativePerchRecorder from '../../specs/NativePerchRecorder';
+import { createId } from '../../utils/createId';
+import type { Recording } from '../recorder';
+
+/** `<createdAtMs>_<id>.aac` while recording; `_<durationMs>` is added once measured. */
+const FILE_NAME = /^(\d+)_([\da-f-]+)(?:_(\d+))?\.aac$/;
+const FILE_SCHEME = 'file://';
+
+function loadFileSystem(): Promise<
+  typeof import('@dr.pogodin/react-native-fs')
+> {
+  return import('@dr.pogodin/react-native-fs');
+}
+
+async function ensureDirectory(): Promise<string> {
+  const { DocumentDirectoryPath, mkdir } = await loadFileSystem();
+  const directory = `${DocumentDirectoryPath}/recordings`;
+  await mkdir(directory);
+  return directory;
+}
+
+function getFilePath({ fileUri }: Recording): string {
+  return fileUri.slice(FILE_SCHEME.length);
+}
+
+/** react-native-share can serve the cache directory, but not the files directory. */
+async function getShareCopyPath({ createdAt }: Recording): Promise<string> {
+  const { CachesDirectoryPath } = await loadFileSystem();
+  const { lightFormat } = await import('date-fns/lightFormat');
+  const timestamp = lightFormat(createdAt, 'yyyy-MM-dd_HH-mm-ss');
+  return `${CachesDirectoryPath}/Perch_${timestamp}.aac`;
+}
+
+/** Measures a new or interrupted file once. Null when it holds no audio. */
+async function readVoiceFile(
+  path: string,
+  name: string,
+): Promise<Recording | null> {
+  const nameParts = FILE_NAME.exec(name);
+  if (!nameParts) {
+    return null;
+  }
+  const { moveFile, unlink } = await loadFileSystem();
+  const [, createdAtMs, id, storedDurationMs] = nameParts;
+  let durationMs = Number(storedDurationMs);
+  let finalPath = path;
+  if (!storedDurationMs) {
+    durationMs = await NativePerchRecorder.measureAudioDuration(path);
+    if (durationMs === 0) {
+      await unlink(path);
+      return null;
+    }
+    finalPath = path.replace(/\.aac$/, `_${durationMs}.aac`);
+    await moveFile(path, finalPath);
+  }
+  return {
+    id,
+    kind: 'voice',
+    fileUri: FILE_SCHEME + finalPath,
+    durationMs,
+    createdAt: new Date(Number(createdAtMs)).toISOString(),
+    source: 'mic',
+  };
+}
+
+export async function getFreeByteCount(): Promise<number> {
+  const { getFSInfo } = await loadFileSystem();
+  return (await getFSInfo()).freeSpace;
+}
+
+export async function createVoiceFilePath(): Promise<string> {
+  return `${await ensureDirectory()}/${Date.now()}_${createId()}.aac`;
+}
+
+/** Skips `activePath`, the file that is being written. */
+export async function listVoiceFiles(
+  activePath: string | undefined,
+): Promise<Recording[]> {
+  const { readdir } = await loadFileSystem();
+  const directory = await ensureDirectory();
+  const recordings = await Promise.all(
+    (await readdir(directory)).map(name => {
+      const path = `${directory}/${name}`;
+      return path === activePath ? null : readVoiceFile(path, name);
+    }),
+  );
+  return recordings.filter(recording => recording !== null);
+}
+
+export async function shareVoiceFile(recording: Recording): Promise<void> {
+  const { copyFile } = await loadFileSystem();
+  const { default: Share } = await import('react-native-share');
+  const copyPath = await getShareCopyPath(recording);
+  await copyFile(getFilePath(recording), copyPath);
+  await Share.open({
+    url: FILE_SCHEME + copyPath,
+    type: 'audio/aac',
+    failOnCancel: false,
+  });
+}
+
+export async function deleteVoiceFile(recording: Recording): Promise<void> {
+  const { exists, unlink } = await loadFileSystem();
+  const copyPath = await getShareCopyPath(recording);
+  if (await exists(copyPath)) {
+    await unlink(copyPath);
+  }
+  await unlink(getFilePath(recording));
+}
