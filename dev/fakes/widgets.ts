@@ -1,6 +1,5 @@
 import type { ButtonKey } from '../../src/constants/buttons';
 import type { NowPlaying, WidgetsService } from '../../src/services/widgets';
-import type { Unsubscribe } from '../../src/types/subscription';
 import type { WidgetBinding, WidgetSize } from '../../src/types/widget';
 import { createEmitter } from '../../src/utils/createEmitter';
 import type { WidgetSnapshot } from '../../src/widget/snapshot';
@@ -17,8 +16,8 @@ export interface FakeWidgets extends WidgetsService {
   failedButtons: ButtonKey[];
   nowPlaying: NowPlaying | null;
   recentAppIds: string[];
-  /** Fires when the home screen needs redrawing. */
-  onRedraw(listener: () => void): Unsubscribe;
+  /** Places an unbound widget, as the launcher's picker does, and returns its id. */
+  addWidget(size: WidgetSize): number;
   /** Drags a widget off the home screen. */
   removeWidget(widgetId: number): void;
 }
@@ -27,6 +26,7 @@ export function createFakeWidgets(phone: FakePhone): FakeWidgets {
   const bindingChanges = createEmitter();
   const redraws = createEmitter();
   let lastWidgetId = 0;
+  phone.foregroundChanges.subscribe(() => redraws.emit());
 
   function setBindings(bindings: WidgetBinding[]): void {
     widgets.bindings = bindings;
@@ -47,6 +47,12 @@ export function createFakeWidgets(phone: FakePhone): FakeWidgets {
     nowPlaying: SAMPLE_TRACK,
     recentAppIds: [],
     onRedraw: redraws.subscribe,
+    addWidget(size) {
+      const widgetId = ++lastWidgetId;
+      widgets.sizes.set(widgetId, size);
+      setBindings([...widgets.bindings, { widgetId, configId: null }]);
+      return widgetId;
+    },
     removeWidget: widgetId => setBindings(listOtherBindings(widgetId)),
     async publishSnapshot(configId, snapshot) {
       widgets.snapshots.set(configId, snapshot);
@@ -60,6 +66,7 @@ export function createFakeWidgets(phone: FakePhone): FakeWidgets {
     },
     async publishRecentApps({ launches }) {
       widgets.recentAppIds = launches.map(({ appId }) => appId);
+      redraws.emit();
     },
     readLiveState: async () => ({
       nowPlaying: phone.grantedPermissions.has('notificationListener')
@@ -75,8 +82,7 @@ export function createFakeWidgets(phone: FakePhone): FakeWidgets {
       setBindings([...listOtherBindings(widgetId), { widgetId, configId }]),
     async requestPin(configId, size) {
       if (widgets.canPin) {
-        widgets.sizes.set(++lastWidgetId, size);
-        await widgets.bindWidget(lastWidgetId, configId);
+        await widgets.bindWidget(widgets.addWidget(size), configId);
       }
       return widgets.canPin;
     },

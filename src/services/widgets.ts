@@ -33,6 +33,8 @@ export interface WidgetsService {
   retainSnapshots(configIds: string[]): Promise<void>;
   publishRecentApps(recentApps: RecentAppsSnapshot): Promise<void>;
   readLiveState(): Promise<WidgetLiveState>;
+  /** Fires after each redraw, which follows every change to a snapshot or the live state. */
+  onRedraw(listener: () => void): Unsubscribe;
   listBindings(): Promise<WidgetBinding[]>;
   /** Fires when a widget is pinned, removed or bound to another config. */
   onBindingsChange(listener: () => void): Unsubscribe;

@@ -22,7 +22,7 @@ interface ConfigPreviewProps {
 }
 
 /** The bar of `config` at its nominal size on a wallpaper, scaled to the available width. */
-export const ConfigPreview = memo(function ConfigPreview({
+function ConfigPreviewView({
   config,
   canPage = false,
   style,
@@ -74,7 +74,9 @@ export const ConfigPreview = memo(function ConfigPreview({
       </View>
     </View>
   );
-});
+}
+
+export const ConfigPreview = memo(ConfigPreviewView);
 
 const styles = StyleSheet.create({
   frame: {

@@ -9,9 +9,7 @@ interface GradientEdgeProps {
 }
 
 /** Lumen's edge, built as in widget_bar.xml: two clipped outlines joined by gradient lines. */
-export const GradientEdge = memo(function GradientEdge({
-  cornerRadius,
-}: GradientEdgeProps): ReactElement {
+function GradientEdgeView({ cornerRadius }: GradientEdgeProps): ReactElement {
   const { Gradient } = useServices().views;
   const outlineStyle = [styles.outline, { borderRadius: cornerRadius }];
   return (
@@ -30,7 +28,9 @@ export const GradientEdge = memo(function GradientEdge({
       </View>
     </View>
   );
-});
+}
+
+export const GradientEdge = memo(GradientEdgeView);
 
 const styles = StyleSheet.create({
   edge: { position: 'absolute', inset: 0, flexDirection: 'row' },

@@ -21,10 +21,12 @@ interface PhoneStateStore {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** Reads the phone when the first preview mounts, and on each resume while one is mounted. */
+/** Follows the phone while at least one preview is mounted. */
 function createPhoneStateStore(services: Services): PhoneStateStore {
+  const { apps, widgets } = services;
   const changes = createEmitter();
   let listenerCount = 0;
+  let subscriptions: Unsubscribe[] = [];
   let state: PhoneState = {
     nowPlaying: null,
     recentAppIds: [],
@@ -32,36 +34,43 @@ function createPhoneStateStore(services: Services): PhoneStateStore {
     appsById: new Map(),
   };
 
-  async function refreshState(): Promise<void> {
-    try {
-      const [liveState, apps] = await Promise.all([
-        services.widgets.readLiveState(),
-        services.apps.listApps(),
-      ]);
-      const appsById = new Map(apps.map(app => [app.id, app]));
-      state = { ...liveState, appsById };
-      changes.emit();
-    } catch (error) {
-      reportError(services, error);
-    }
+  /** Merges the result of `read` into the state, now and on each change. */
+  function watchSource(
+    read: () => Promise<Partial<PhoneState>>,
+    onChange: (listener: () => void) => Unsubscribe,
+  ): Unsubscribe {
+    const refreshState = (): Promise<void> =>
+      read().then(
+        values => {
+          state = { ...state, ...values };
+          changes.emit();
+        },
+        error => reportError(services, error),
+      );
+    refreshState();
+    return onChange(refreshState);
   }
 
-  services.device.onForegroundChange(isForeground => {
-    if (isForeground && listenerCount > 0) {
-      refreshState();
-    }
-  });
+  async function readApps(): Promise<Partial<PhoneState>> {
+    const installedApps = await apps.listApps();
+    return { appsById: new Map(installedApps.map(app => [app.id, app])) };
+  }
 
   return {
     getState: () => state,
     subscribe(listener) {
       const unsubscribe = changes.subscribe(listener);
       if (listenerCount++ === 0) {
-        refreshState();
+        subscriptions = [
+          watchSource(widgets.readLiveState, widgets.onRedraw),
+          watchSource(readApps, apps.onAppsChange),
+        ];
       }
       return () => {
-        listenerCount--;
         unsubscribe();
+        if (--listenerCount === 0) {
+          subscriptions.forEach(stopWatching => stopWatching());
+        }
       };
     },
   };

@@ -1,0 +1,17 @@
+<?xml version="1.0" encoding="utf-8"?>
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.perch.widget.ConfigureWidgetActivity"
+    android:description="@string/widget_description_two_rows"
+    android:initialLayout="@layout/widget_picker_one_row"
+    android:minWidth="250dp"
+    android:minHeight="110dp"
+    android:minResizeWidth="180dp"
+    android:minResizeHeight="48dp"
+    android:previewImage="@drawable/widget_picker_4x2"
+    android:previewLayout="@layout/widget_picker_two_rows"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="2"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable" />

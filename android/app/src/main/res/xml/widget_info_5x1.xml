@@ -1,0 +1,17 @@
+<?xml version="1.0" encoding="utf-8"?>
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.perch.widget.ConfigureWidgetActivity"
+    android:description="@string/widget_description_one_row"
+    android:initialLayout="@layout/widget_picker_one_row"
+    android:minWidth="320dp"
+    android:minHeight="48dp"
+    android:minResizeWidth="180dp"
+    android:minResizeHeight="48dp"
+    android:previewImage="@drawable/widget_picker_5x1"
+    android:previewLayout="@layout/widget_picker_one_row"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="5"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable" />
