@@ -13,6 +13,7 @@ const RESOLVABLE_IMPORT =
 const NAMES_FROM_OUTSIDE = ['android', 'androidx', 'com', 'org', 'it'];
 const GENERATED_ROOT_CLASSES = ['R', 'BuildConfig'];
 const TYPE_NAME = /^[A-Z]\w*[a-z]|^R$/;
+const IMPORTED_TOP_LEVEL_TYPE = /^import [a-z\d.]+\.([A-Z]\w+)$/gm;
 const QUALIFIER_END = /(\.|[\w)]::)$/;
 const INFIX_OPERAND_END =
   /(?<!\b(return|else|in|is|as|by|throw))(?<=[\w)\]"]) $/;
@@ -57,7 +58,7 @@ export function createDiagnosticFilter(sources) {
   const importableNames = new Set(
     sources.flatMap(source => [
       ...source.topLevelNames,
-      ...listImportedNames(source).filter(name => TYPE_NAME.test(name)),
+      ...listMatches(source.text, IMPORTED_TOP_LEVEL_TYPE),
     ]),
   );
   // An import of a typealias for an Android type is unresolved too.
