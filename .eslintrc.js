@@ -35,7 +35,7 @@ const restrictImports = (...patterns) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android/', 'build/', 'coverage/', '!.*.js'],
+  ignorePatterns: ['/android/', 'build/', 'coverage/', '!.*.js'],
   rules: { 'no-empty': 'error' },
   overrides: [
     {

@@ -9,6 +9,7 @@ export interface WebUrl {
 
 const URL_PARTS = /^(https?:\/\/)?([^/?#\\]+)([/?#].*)?$/i;
 const AUTHORITY_PARTS = /^(.*@)?(\[[\da-f:]+\]|[^:@%[\]]+)(:\d{1,5})?$/i;
+const IPV4_ADDRESS = /^((25[0-5]|2[0-4]\d|1?\d?\d)(\.|$)){4}$/;
 
 /** Parses an http(s) URL or a bare domain. Returns null for any other `text`. */
 export function parseWebUrl(text: string): WebUrl | null {
@@ -25,10 +26,15 @@ export function parseWebUrl(text: string): WebUrl | null {
     return { href: scheme.toLowerCase() + authority + path, host };
   }
 
-  const { isIp, isIcann, domain } = parse(host);
-  if (credentials || !(isIp || (isIcann && domain))) {
+  if (credentials || !host.includes('.')) {
     return null;
   }
-  // A bare IP address is usually a local device with no certificate.
-  return { href: `${isIp ? 'http' : 'https'}://${authority}${path}`, host };
+  if (IPV4_ADDRESS.test(host)) {
+    // A bare IP address is usually a local device with no certificate.
+    return { href: `http://${authority}${path}`, host };
+  }
+  const { isIcann, domain } = parse(host);
+  return isIcann && domain
+    ? { href: `https://${authority}${path}`, host }
+    : null;
 }

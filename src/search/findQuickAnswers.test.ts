@@ -1,0 +1,27 @@
+import { findQuickAnswers } from './findQuickAnswers';
+
+test.each([
+  ['18%*240', ['arithmetic']],
+  ['1,5 × 4', ['arithmetic']],
+  ['1.05+2', ['arithmetic']],
+  ['１２＋３', ['arithmetic']],
+  ['950-1200', ['arithmetic', 'phone']],
+  ['555-0177', ['phone']],
+  ['+44 7700 900412', ['phone']],
+  ['(202) 555-0143', ['phone']],
+  ['06.39.98.01.42', ['phone']],
+  ['example.com/a', ['url']],
+  ['192.0.2.100', ['url']],
+  ['Jo.Campbell+news@example.com', ['email']],
+  ['42', []],
+  ['-5', []],
+  ['5²+1', []],
+  ['3.14159265', []],
+  ['1/0', []],
+  ['jo@home', []],
+  ['cats', []],
+])('reads %j as %j', (query, expectedTypes) => {
+  expect(findQuickAnswers(query).map(answer => answer.type)).toEqual(
+    expectedTypes,
+  );
+});

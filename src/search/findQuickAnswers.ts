@@ -1,0 +1,64 @@
+import { evaluateExpression } from '../utils/evaluateExpression';
+import { parseWebUrl, type WebUrl } from '../utils/parseWebUrl';
+
+export type QuickAnswer =
+  | { type: 'arithmetic'; expression: string; result: string }
+  | { type: 'url'; url: WebUrl }
+  | { type: 'email'; address: string }
+  | { type: 'phone'; phoneNumber: string };
+
+const MIN_PHONE_DIGIT_COUNT = 7;
+const MAX_PHONE_DIGIT_COUNT = 15;
+
+const OPERATOR_AFTER_OPERAND = /[\d)]\s*[-+*/%x×÷−–(]/i;
+const GROUP_WITH_LEADING_ZERO = /(^|[^\d.,])0\d/;
+const PHONE_NUMBER = /^\(?\+?\(?\d[\d ().\-–]*\d$/;
+const EMAIL_ADDRESS = /^[^\s@:/,;<>]+@([^\s@:/?#]+)$/;
+
+function findArithmetic(text: string): QuickAnswer | null {
+  if (
+    !OPERATOR_AFTER_OPERAND.test(text) ||
+    GROUP_WITH_LEADING_ZERO.test(text)
+  ) {
+    return null;
+  }
+  const result = evaluateExpression(text);
+  return result === null
+    ? null
+    : { type: 'arithmetic', expression: text, result };
+}
+
+function findUrl(text: string): QuickAnswer | null {
+  const url = parseWebUrl(text);
+  return url && { type: 'url', url };
+}
+
+function findEmail(text: string): QuickAnswer | null {
+  const domain = EMAIL_ADDRESS.exec(text)?.[1];
+  return domain && parseWebUrl(domain)
+    ? { type: 'email', address: text }
+    : null;
+}
+
+function findPhoneNumber(text: string): QuickAnswer | null {
+  const digitCount = text.replace(/\D/g, '').length;
+  const hasDecimalPoint = text.split('.').length === 2;
+  const isPhoneNumber =
+    PHONE_NUMBER.test(text) &&
+    digitCount >= MIN_PHONE_DIGIT_COUNT &&
+    digitCount <= MAX_PHONE_DIGIT_COUNT &&
+    !hasDecimalPoint &&
+    !parseWebUrl(text);
+  return isPhoneNumber ? { type: 'phone', phoneNumber: text } : null;
+}
+
+/** Returns every reading of `query`: `950-1200` is both a sum and a number. */
+export function findQuickAnswers(query: string): QuickAnswer[] {
+  // NFKC alone would also turn the exponent of "5²" into the digit 2.
+  const text = query.replace(/[！-～]/g, character =>
+    character.normalize('NFKC'),
+  );
+  return [findArithmetic, findUrl, findEmail, findPhoneNumber].flatMap(
+    findAnswer => findAnswer(text) ?? [],
+  );
+}

@@ -1,0 +1,27 @@
+import { parseWebUrl } from '../utils/parseWebUrl';
+
+const MIN_QUERY_LENGTH = 2;
+
+/** Each pattern also matches the unfinished text, since a pause in typing sends it. */
+const SENSITIVE_PATTERNS = [
+  // An engine prefix.
+  /^!\S*$/,
+  // An email address.
+  /\S@/,
+  // A URL.
+  /:\/|\b(https?:|www\.)|\w\.\w+[/:]/i,
+  // Arithmetic or a phone number.
+  /^(?=.*[\d٠-٩۰-۹])[\d٠-٩۰-۹\s+\-−–*×x/÷:%().,=#]+$/i,
+  // A phone number among other words.
+  /\d([ ().-]{0,2}\d){6}/,
+];
+
+/** Whether `query` may be sent to an engine before the user submits it. */
+export function isSafeToSuggest(query: string): boolean {
+  const text = query.normalize('NFKC');
+  return (
+    [...text].length >= MIN_QUERY_LENGTH &&
+    !SENSITIVE_PATTERNS.some(pattern => pattern.test(text)) &&
+    !text.split(' ').some(word => parseWebUrl(word))
+  );
+}
