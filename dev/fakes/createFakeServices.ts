@@ -63,8 +63,5 @@ export function createFakeServices(options: PhoneOptions = {}): FakeServices {
       PrivateWebView: browser.PrivateWebView,
       QrCamera: camera.QrCamera,
     },
-    AdSlot: () => null,
-    analytics: { trackEvent: () => undefined },
-    crashReporter: { reportError: () => undefined },
   };
 }

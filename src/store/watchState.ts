@@ -16,3 +16,20 @@ export function watchState<Value>(
     }
   });
 }
+
+/** Runs `start` with the selected value, and stops and reruns it on each change. */
+export function restartOnChange<Value>(
+  store: AppStore,
+  select: (state: RootState) => Value,
+  start: (value: Value) => Unsubscribe | null,
+): Unsubscribe {
+  let stop = start(select(store.getState()));
+  const stopWatching = watchState(store, select, value => {
+    stop?.();
+    stop = start(value);
+  });
+  return () => {
+    stopWatching();
+    stop?.();
+  };
+}

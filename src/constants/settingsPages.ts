@@ -1,0 +1,116 @@
+import type pageStrings from '../locales/en/settingsPages.json';
+import type { IconName } from '../types/icon';
+
+export interface SettingsPage {
+  /** The key of the page's label and keywords in settingsPages.json. */
+  id: keyof typeof pageStrings;
+  action: string;
+  icon: IconName;
+  minApi: number;
+}
+
+type PageRow = [
+  id: SettingsPage['id'],
+  actionSuffix: string,
+  icon: IconName,
+  minApi?: number,
+];
+
+const PAGE_ROWS: PageRow[] = [
+  ['allSettings', 'SETTINGS', 'settings'],
+  ['searchSettings', 'APP_SEARCH_SETTINGS', 'search', 29],
+  ['wifi', 'WIFI_SETTINGS', 'wifi'],
+  ['wifiPreferences', 'WIFI_IP_SETTINGS', 'router'],
+  ['network', 'WIRELESS_SETTINGS', 'network'],
+  ['airplaneMode', 'AIRPLANE_MODE_SETTINGS', 'plane'],
+  ['bluetooth', 'BLUETOOTH_SETTINGS', 'bluetooth'],
+  ['dataUsage', 'DATA_USAGE_SETTINGS', 'chart-column', 28],
+  ['mobileData', 'DATA_ROAMING_SETTINGS', 'signal'],
+  ['networkOperator', 'NETWORK_OPERATOR_SETTINGS', 'radio-tower'],
+  ['accessPoints', 'APN_SETTINGS', 'antenna'],
+  ['simCards', 'MANAGE_ALL_SIM_PROFILES_SETTINGS', 'card-sim', 31],
+  ['satellite', 'SATELLITE_SETTING', 'satellite', 35],
+  ['vpn', 'VPN_SETTINGS', 'globe-lock'],
+  ['nfc', 'NFC_SETTINGS', 'nfc'],
+  ['payments', 'NFC_PAYMENT_SETTINGS', 'credit-card'],
+  ['androidBeam', 'NFCSHARING_SETTINGS', 'share-2'],
+  ['cast', 'CAST_SETTINGS', 'cast'],
+  ['printing', 'ACTION_PRINT_SETTINGS', 'printer'],
+  ['display', 'DISPLAY_SETTINGS', 'sun'],
+  ['nightLight', 'NIGHT_DISPLAY_SETTINGS', 'sunset', 26],
+  ['autoRotate', 'AUTO_ROTATE_SETTINGS', 'rotate-cw', 31],
+  ['screenSaver', 'DREAM_SETTINGS', 'monitor'],
+  ['sound', 'SOUND_SETTINGS', 'volume-2'],
+  ['doNotDisturbExceptions', 'ZEN_MODE_PRIORITY_SETTINGS', 'moon', 26],
+  [
+    'doNotDisturbSchedules',
+    'ACTION_CONDITION_PROVIDER_SETTINGS',
+    'moon-star',
+    30,
+  ],
+  ['doNotDisturbAccess', 'NOTIFICATION_POLICY_ACCESS_SETTINGS', 'bell-off'],
+  ['appNotifications', 'ALL_APPS_NOTIFICATION_SETTINGS', 'bell', 33],
+  ['notificationAccess', 'ACTION_NOTIFICATION_LISTENER_SETTINGS', 'bell-dot'],
+  ['enhancedNotifications', 'NOTIFICATION_ASSISTANT_SETTINGS', 'bell-plus', 29],
+  ['batterySaver', 'BATTERY_SAVER_SETTINGS', 'battery-medium'],
+  [
+    'batteryOptimisation',
+    'IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+    'battery-charging',
+  ],
+  ['storage', 'INTERNAL_STORAGE_SETTINGS', 'hard-drive'],
+  ['sdCard', 'MEMORY_CARD_SETTINGS', 'memory-stick'],
+  ['apps', 'APPLICATION_SETTINGS', 'layout-grid'],
+  ['installedApps', 'MANAGE_APPLICATIONS_SETTINGS', 'package'],
+  ['allApps', 'MANAGE_ALL_APPLICATIONS_SETTINGS', 'grid-3x3'],
+  ['defaultApps', 'MANAGE_DEFAULT_APPS_SETTINGS', 'app-window'],
+  ['homeApp', 'HOME_SETTINGS', 'house'],
+  ['assistant', 'VOICE_INPUT_SETTINGS', 'mic'],
+  ['unknownApps', 'MANAGE_UNKNOWN_APP_SOURCES', 'package-plus', 26],
+  ['allFilesAccess', 'MANAGE_ALL_FILES_ACCESS_PERMISSION', 'folder-lock', 30],
+  ['overlays', 'action.MANAGE_OVERLAY_PERMISSION', 'layers'],
+  ['writeSettings', 'action.MANAGE_WRITE_SETTINGS', 'sliders-horizontal'],
+  ['usageAccess', 'USAGE_ACCESS_SETTINGS', 'chart-pie'],
+  ['exactAlarms', 'REQUEST_SCHEDULE_EXACT_ALARM', 'alarm-clock', 31],
+  ['mediaManagement', 'REQUEST_MANAGE_MEDIA', 'images', 31],
+  ['mediaOutput', 'REQUEST_MEDIA_ROUTING_CONTROL', 'speaker', 35],
+  ['vrServices', 'VR_LISTENER_SETTINGS', 'glasses'],
+  ['security', 'SECURITY_SETTINGS', 'lock'],
+  ['privacy', 'PRIVACY_SETTINGS', 'shield'],
+  ['location', 'LOCATION_SOURCE_SETTINGS', 'map-pin'],
+  ['biometrics', 'BIOMETRIC_ENROLL', 'scan-face', 30],
+  ['fingerprint', 'FINGERPRINT_ENROLL', 'fingerprint-pattern', 28],
+  ['memoryProtection', 'ADVANCED_MEMORY_PROTECTION_SETTINGS', 'cpu', 34],
+  ['wallet', 'QUICK_ACCESS_WALLET_SETTINGS', 'wallet', 30],
+  ['accounts', 'SYNC_SETTINGS', 'refresh-cw'],
+  ['addAccount', 'ADD_ACCOUNT_SETTINGS', 'user-plus'],
+  ['workPolicy', 'SHOW_WORK_POLICY_INFO', 'briefcase', 30],
+  ['accessibility', 'ACCESSIBILITY_SETTINGS', 'accessibility'],
+  ['captions', 'CAPTIONING_SETTINGS', 'captions'],
+  ['languages', 'LOCALE_SETTINGS', 'languages'],
+  ['appLanguages', 'APP_LOCALE_SETTINGS', 'languages', 33],
+  ['regionalPreferences', 'REGIONAL_PREFERENCES_SETTINGS', 'earth', 34],
+  ['region', 'REGION_SETTINGS', 'flag', 36],
+  ['temperatureUnit', 'TEMPERATURE_UNIT_SETTINGS', 'thermometer', 36],
+  ['measurementSystem', 'MEASUREMENT_SYSTEM_SETTINGS', 'ruler', 36],
+  ['firstDayOfWeek', 'FIRST_DAY_OF_WEEK_SETTINGS', 'calendar-days', 36],
+  ['dateAndTime', 'DATE_SETTINGS', 'clock'],
+  ['keyboard', 'INPUT_METHOD_SETTINGS', 'keyboard'],
+  ['keyboardLanguages', 'INPUT_METHOD_SUBTYPE_SETTINGS', 'keyboard'],
+  ['physicalKeyboard', 'HARD_KEYBOARD_SETTINGS', 'keyboard'],
+  ['dictionary', 'USER_DICTIONARY_SETTINGS', 'book-a'],
+  ['quickLaunch', 'QUICK_LAUNCH_SETTINGS', 'rocket'],
+  ['about', 'DEVICE_INFO_SETTINGS', 'smartphone'],
+  ['regulatory', 'SHOW_REGULATORY_INFO', 'scale'],
+  ['developerOptions', 'APPLICATION_DEVELOPMENT_SETTINGS', 'code'],
+  ['webView', 'WEBVIEW_SETTINGS', 'panel-top'],
+];
+
+export const SETTINGS_PAGES: SettingsPage[] = PAGE_ROWS.map(
+  ([id, actionSuffix, icon, minApi = 0]) => ({
+    id,
+    action: `android.settings.${actionSuffix}`,
+    icon,
+    minApi,
+  }),
+);

@@ -1,0 +1,103 @@
+import { ENGINES, type EngineId } from '../../constants/engines';
+import type { Services } from '../../services';
+import type { SuggestProvider } from '../../services/suggestProvider';
+import type { AppStore, RootState } from '../../store/createStore';
+import { restartOnChange } from '../../store/watchState';
+import type { Unsubscribe } from '../../types/subscription';
+import { isSafeToSuggest } from '../isSafeToSuggest';
+import type { SearchSource } from './searchSource';
+
+const DEBOUNCE_MS = 250;
+const TIMEOUT_MS = 2000;
+
+function selectAvailability(
+  state: RootState,
+): 'disabled' | 'offline' | 'online' {
+  if (!state.settings.suggestionsEnabled) {
+    return 'disabled';
+  }
+  return state.device.isOnline ? 'online' : 'offline';
+}
+
+/** Calls `onSettled` with the suggestions, or null on failure, unless cancelled first. */
+function scheduleRequest(
+  provider: SuggestProvider,
+  query: string,
+  onSettled: (suggestions: string[] | null) => void,
+): Unsubscribe {
+  const controller = new AbortController();
+
+  function cancel(): void {
+    clearTimeout(debounceTimer);
+    clearTimeout(timeoutTimer);
+    controller.abort();
+  }
+
+  function settle(suggestions: string[] | null): void {
+    if (!controller.signal.aborted) {
+      cancel();
+      onSettled(suggestions);
+    }
+  }
+
+  const timeoutTimer = setTimeout(() => settle(null), DEBOUNCE_MS + TIMEOUT_MS);
+  const debounceTimer = setTimeout(() => {
+    provider.suggest(query, controller.signal).then(
+      result => settle(result.suggestions),
+      () => settle(null),
+    );
+  }, DEBOUNCE_MS);
+  return cancel;
+}
+
+export function createWebSource(
+  { createSuggestProvider }: Services,
+  store: AppStore,
+): SearchSource<string> {
+  let lastReply: { engineId: EngineId; suggestions: string[] } | null = null;
+
+  /** Suggestions that still fit stay on screen while the next ones load. */
+  function listStillMatching(engineId: EngineId, query: string): string[] {
+    const suggestions =
+      lastReply?.engineId === engineId ? lastReply.suggestions : [];
+    return suggestions.filter(text =>
+      text.toLowerCase().startsWith(query.toLowerCase()),
+    );
+  }
+
+  return {
+    search: ({ query, limit, engineId, mustStayOnDevice }, report) =>
+      restartOnChange(store, selectAvailability, availability => {
+        const endpoint = ENGINES[engineId].suggestEndpoint;
+        if (
+          availability === 'disabled' ||
+          !endpoint ||
+          mustStayOnDevice ||
+          !isSafeToSuggest(query)
+        ) {
+          report({ status: 'disabled', results: [] });
+          return null;
+        }
+        if (availability === 'offline') {
+          report({ status: 'failed', results: [] });
+          return null;
+        }
+
+        report({
+          status: 'loading',
+          results: listStillMatching(engineId, query).slice(0, limit),
+        });
+        return scheduleRequest(
+          createSuggestProvider(endpoint),
+          query,
+          suggestions => {
+            lastReply = suggestions && { engineId, suggestions };
+            report({
+              status: suggestions ? 'ready' : 'failed',
+              results: suggestions?.slice(0, limit) ?? [],
+            });
+          },
+        );
+      }),
+  };
+}
