@@ -67,7 +67,9 @@ export function EngineSheet({
                     {privateFocused && (
                       <Icon name="shield-check" size={18} color="primary" />
                     )}
-                    <Badge label={`!${prefixes[engineId]}`} />
+                    <View style={styles.prefix}>
+                      <Badge label={`!${prefixes[engineId]}`} />
+                    </View>
                   </>
                 }
                 onPress={() => {
@@ -91,6 +93,7 @@ export function EngineSheet({
 
 const styles = StyleSheet.create({
   option: { borderRadius: 16 },
+  prefix: { minWidth: 52, alignItems: 'flex-end' },
   legend: {
     flexDirection: 'row',
     alignItems: 'center',

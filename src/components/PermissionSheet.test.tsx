@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, renderComponent } from '../../test/support/render';
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderComponent } from '../../test/support/render';
 import { PermissionSheet } from './PermissionSheet';
 
 async function renderSheet(permission, { answer = 'granted', phone } = {}) {
@@ -10,11 +10,6 @@ async function renderSheet(permission, { answer = 'granted', phone } = {}) {
   );
   services.phone.permissionAnswer = answer;
   return { onClose, services };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('closes when the user returns from settings with the permission', async () => {

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { RootProviders } from '../../src/components/root/RootProviders';
 import { WindowShell } from '../../src/components/root/WindowShell';
@@ -8,6 +8,22 @@ import { waitUntilLoaded } from '../../src/store/waitUntilLoaded';
 /** Runs the timers and promises that fall due within `durationMs`. Needs fake timers. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function pressBack(services) {
+  act(() => {
+    services.device.pressBack();
+  });
+  await advanceTime();
 }
 
 /**

@@ -1,0 +1,25 @@
+import { pressButton, renderSearchApp } from '../../../../test/support/render';
+import { typeQuery } from '../../../../test/support/search';
+
+test('the result of a sum can be copied', async () => {
+  const { services } = await renderSearchApp();
+  await typeQuery('18% * 240');
+  await pressButton('Copy');
+  expect(services.device.clipboardText).toBe('43.2');
+});
+
+test.each([
+  [
+    'example.com/tides',
+    'Open',
+    { kind: 'url', value: 'https://example.com/tides' },
+  ],
+  ['jo@example.com', 'Write', { kind: 'email', value: 'jo@example.com' }],
+  ['950-1200', 'Call', { kind: 'dial', value: '950-1200' }],
+  ['950-1200', 'Message', { kind: 'message', value: '950-1200' }],
+])('%s offers %s', async (query, buttonName, expectedTarget) => {
+  const { services } = await renderSearchApp();
+  await typeQuery(query);
+  await pressButton(buttonName);
+  expect(services.phone.openedTargets).toEqual([expectedTarget]);
+});
