@@ -1,19 +1,19 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { DARK_THEME, FONTS, LIGHT_THEME, type Theme } from './theme';
 
+/** Builds on `DefaultTheme`, since importing `MD3DarkTheme` evaluates all of Paper. */
 export function createPaperTheme(
   theme: Theme,
   isMotionReduced: boolean,
 ): MD3Theme {
-  const baseTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = (theme.isDark ? LIGHT_THEME : DARK_THEME).colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: theme.isDark,
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: {
@@ -23,7 +23,7 @@ export function createPaperTheme(
       },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...theme.colors,
       inverseSurface: inverseColors.surfaceVariant,
       inverseOnSurface: inverseColors.onSurface,

@@ -1,6 +1,7 @@
 import type { Services } from '../../services';
 import type { AppStore, RootState } from '../../store/createStore';
 import { watchState } from '../../store/watchState';
+import { reportError } from '../../utils/telemetry';
 import { yieldToInput } from '../../utils/yieldToInput';
 import { createFileIndex, type FileHit } from '../files/fileIndex';
 import { requirePermission, selectIsGranted } from './requirePermission';
@@ -22,14 +23,15 @@ function selectMustDropIndex(state: RootState): boolean {
 }
 
 export function createFilesSource(
-  { fileSystem, storage }: Services,
+  services: Services,
   store: AppStore,
 ): Required<SearchSource<FileHit>> {
+  const { fileSystem, storage } = services;
   const fileIndex = createFileIndex({ fileSystem, storage, yieldToInput });
 
   watchState(store, selectMustDropIndex, mustDropIndex => {
     if (mustDropIndex) {
-      fileIndex.clear();
+      fileIndex.clear().catch(error => reportError(services, error));
     }
   });
 
