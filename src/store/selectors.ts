@@ -7,6 +7,23 @@ export function selectIsLoading(state: RootState): boolean {
   return state.persistence.loadStatus === 'loading';
 }
 
+type StorageFault = 'newerVersion' | 'readFailed' | 'writeFailed' | 'corrupt';
+
+/** The most urgent storage fault, or null when there is none. */
+export function selectStorageFault(state: RootState): StorageFault | null {
+  const { loadStatus, hasWriteFailed, corruptKinds } = state.persistence;
+  if (loadStatus === 'newerVersion') {
+    return 'newerVersion';
+  }
+  if (loadStatus === 'failed') {
+    return 'readFailed';
+  }
+  if (hasWriteFailed) {
+    return 'writeFailed';
+  }
+  return corruptKinds.length > 0 ? 'corrupt' : null;
+}
+
 export function selectHasPermission(
   state: RootState,
   permission: PermissionId,
