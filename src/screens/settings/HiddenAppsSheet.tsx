@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
@@ -8,9 +8,8 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { SheetMessage } from '../../components/SheetMessage';
-import { useServices } from '../../hooks/useRuntime';
+import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { InstalledApp } from '../../services/apps';
 import { appRestored } from '../../store/settingsSlice';
 
 interface HiddenAppsSheetProps {
@@ -21,28 +20,19 @@ export function HiddenAppsSheet({
   onClose,
 }: HiddenAppsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const dispatch = useAppDispatch();
   const hiddenAppIds = useAppSelector(state => state.settings.hiddenAppIds);
-  const [apps, setApps] = useState<InstalledApp[] | 'loading' | 'failed'>(
-    'loading',
-  );
-
-  const loadApps = useCallback(() => {
-    setApps('loading');
-    services.apps.listApps().then(setApps, () => setApps('failed'));
-  }, [services]);
-  useEffect(loadApps, [loadApps]);
+  const { status, apps, reload } = useInstalledApps();
 
   const renderContent = (): ReactElement => {
-    if (apps === 'loading') {
+    if (status === 'loading') {
       return <LoadingIndicator />;
     }
-    if (apps === 'failed') {
+    if (status === 'failed') {
       return (
         <>
           <SheetMessage>{t('settings.hiddenApps.failed')}</SheetMessage>
-          <Button label={t('common.retry')} onPress={loadApps} />
+          <Button label={t('common.retry')} onPress={reload} />
         </>
       );
     }

@@ -31,7 +31,6 @@ export function PrivacySheet({ onClose }: PrivacySheetProps): ReactElement {
     { icon: 'sparkles', text: t('settings.privacy.suggestions') },
     { icon: 'venetian-mask', text: t('settings.privacy.private') },
     { icon: 'mic', text: t('settings.privacy.voice') },
-    { icon: 'qr-code', text: t('settings.privacy.scanner') },
   ];
 
   return (
