@@ -28,13 +28,9 @@ export interface FakeBrowser extends PrivateBrowsingService {
 export function createFakeBrowser(phone: FakePhone): FakeBrowser {
   function PrivateWebView({
     ref,
-    initialUrl,
-    shouldLoadUrl,
-    onPageChange,
-    onProgress,
-    onFailure,
+    ...props
   }: PrivateWebViewProps): ReactElement {
-    const [urls, setUrls] = useState([initialUrl]);
+    const [urls, setUrls] = useState([props.initialUrl]);
     useImperativeHandle(ref, () => ({
       goBack: () => setUrls(urls.slice(0, -1)),
       reload: () => setUrls([...urls]),
@@ -43,21 +39,21 @@ export function createFakeBrowser(phone: FakePhone): FakeBrowser {
     const loadUrl = useEffectEvent((url: string, canGoBack: boolean) => {
       const kind = phone.isOnline ? browser.failureKind : 'unreachable';
       if (kind) {
-        onFailure({ kind, url });
+        props.onFailure({ kind, url });
       } else {
         browser.loadedUrls.push(url);
         browser.cookies.set(url.split('/', 3).join('/'), 'visitor=1');
       }
       if (kind !== 'insecure') {
-        onPageChange({ url, canGoBack });
+        props.onPageChange({ url, canGoBack });
       }
-      onProgress(browser.finalProgress);
+      props.onProgress(browser.finalProgress);
     });
     useEffect(() => loadUrl(urls[urls.length - 1], urls.length > 1), [urls]);
 
     return (
       <SamplePage
-        onOpenLink={url => shouldLoadUrl(url) && setUrls([...urls, url])}
+        onOpenLink={url => props.shouldLoadUrl(url) && setUrls([...urls, url])}
       />
     );
   }

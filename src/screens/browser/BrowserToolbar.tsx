@@ -56,21 +56,23 @@ export function BrowserToolbar({
           </AppText>
         </View>
       </View>
-      <IconButton
-        icon="arrow-left"
-        label={t('browser.back')}
-        color="onSurface"
-        disabled={!onBack}
-        onPress={onBack}
-      />
-      <IconButton
-        icon="rotate-cw"
-        label={t('browser.reload')}
-        color="onSurface"
-        iconSize={20}
-        disabled={!onReload}
-        onPress={onReload}
-      />
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label={t('browser.back')}
+          color="onSurface"
+          onPress={onBack}
+        />
+      )}
+      {onReload && (
+        <IconButton
+          icon="rotate-cw"
+          label={t('browser.reload')}
+          color="onSurface"
+          iconSize={20}
+          onPress={onReload}
+        />
+      )}
     </View>
   );
 }
