@@ -76,6 +76,7 @@ describe('folding', () => {
     ['a Thai tone mark', 'ขาว', 'ข่าว'],
     ['a space inside a substring', 'cam', 'Music Amp'],
     ['one word for two terms', 'ann ann', 'Anna Lee'],
+    ['initials split by a space', 'j kw', 'Jonas Karl Weber'],
     ['skipped initials', 'jw', 'Jonas Karl Weber'],
     ['an emoji name', 'heart', '❤️Мама'],
     ['a blank query', '  ', 'Play Store'],
@@ -161,6 +162,7 @@ describe('ranking', () => {
     ['wi fi', ['Wi-Fi', 'Wide Field']],
     ['ann', ['Ann', 'Ann Lee', 'Anna']],
     ['play', ['VLCPlayer', 'Display']],
+    ['pass', ['1Password', '1 Bypass']],
     ['eau', ['Prix de l’eau', 'Bureau']],
     ['e', ['Earth', 'élan', 'Email']],
   ])('"%s" gives %j', (query, labels) => {

@@ -14,7 +14,7 @@ import { createTextTiers } from './matching/createTextTiers';
 import { parseQuery, type Query } from './matching/parseQuery';
 import { matchPhoneNumber, parsePhoneQuery } from './matching/phoneNumbers';
 import type { SearchItem, SearchMatch } from './matching/searchItem';
-import { allowsTypo, listTypoFragments } from './matching/typos';
+import { allowsTypo } from './matching/typos';
 
 export type { SearchItem, SearchMatch };
 
@@ -82,9 +82,8 @@ function indexEntries<Item extends SearchItem>(
       aliasTiers.addExactTiers(ranking, query);
       addPhoneTier(ranking, query);
       if (ranking.matches.length === 0 && allowsTypo(query.letters)) {
-        const fragments = listTypoFragments(query);
-        labelTiers.addTypoTier(ranking, query, fragments);
-        aliasTiers.addTypoTier(ranking, query, fragments);
+        labelTiers.addTypoTier(ranking, query);
+        aliasTiers.addTypoTier(ranking, query);
       }
       return ranking.matches;
     },

@@ -111,13 +111,12 @@ export function createFileCatalog(
   async function save(): Promise<void> {
     for (const key of [...unsavedKeys]) {
       const shard = shards.get(key);
-      const [write] = await Promise.allSettled([
-        shard
+      try {
+        await (shard
           ? writeShardPages(storage, key, shard.pages)
-          : storage.removeMany([key]),
-      ]);
-      if (write.status === 'rejected') {
-        return;
+          : storage.removeMany([key]));
+      } catch {
+        return; // The remaining keys stay in `unsavedKeys`.
       }
       unsavedKeys.delete(key);
     }

@@ -64,7 +64,8 @@ export function createFileIndex({
   /** Runs tasks one at a time, so that a write cannot overtake `clear`. */
   function enqueueTask(task: () => Promise<void>): Promise<void> {
     const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
+    // The caller receives the failure; the next task runs regardless.
+    lastTask = result.catch(() => null);
     return result;
   }
 

@@ -105,18 +105,3 @@ export function createScanner({
     };
   };
 }
-
-/** Lists the union of `lists`. The result must be read in order, once. */
-export function mergeCandidates(lists: Candidates[]): Candidates {
-  const positions = lists.map(() => 0);
-  const heads = lists.map(list => list(0) ?? Infinity);
-  return () => {
-    const index = Math.min(...heads);
-    if (index === Infinity) {
-      return undefined;
-    }
-    const listIndex = heads.indexOf(index);
-    heads[listIndex] = lists[listIndex](++positions[listIndex]) ?? Infinity;
-    return index;
-  };
-}

@@ -22,7 +22,6 @@ export type CharacterFolder = (codePoint: number) => FoldedCharacter;
 
 /** Diacritics, Hebrew and Arabic vowel points, tatweel, nukta and selectors. */
 const ACCENTS =
-  // eslint-disable-next-line no-misleading-character-class
   /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u093c\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe00-\ufe0f\ufe20-\ufe2f]/g;
 const ALPHANUMERIC = /[\p{L}\p{M}\p{N}]/u;
 const FORMAT_CONTROL = /\p{Cf}/u;

@@ -34,9 +34,9 @@ function isWordBoundary(
 ): boolean {
   switch (previousKind) {
     case 'uppercase':
-    case 'uncased':
       return kind === 'syllable';
     case 'lowercase':
+    case 'uncased':
       return kind === 'syllable' || kind === 'uppercase';
     case 'apostrophe':
       // "O'Dwyer" and "l'eau" are two words; "Theo's" is one.
@@ -105,10 +105,7 @@ export function foldText(
 }
 
 /** Returns the parts of `text` that spaces separate. */
-export function splitAtSpaces({
-  letters,
-  spaceOffsets,
-}: SpacedLetters): string[] {
+export function splitAtSpaces({ letters, spaceOffsets }: FoldedText): string[] {
   const parts: string[] = [];
   let start = 0;
   for (const end of spaceOffsets) {

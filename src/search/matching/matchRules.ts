@@ -44,6 +44,9 @@ export function matchTerms(
   text: FoldedText,
   terms: string[],
 ): TextRange[] | null {
+  if (terms.length > text.wordStarts.length) {
+    return null;
+  }
   const ranges: TextRange[] = [];
   // Longest first, so that "a" cannot take the only word that "ann" starts.
   for (const term of [...terms].sort((a, b) => b.length - a.length)) {
@@ -106,7 +109,7 @@ export function getInitials({ letters, wordStarts }: FoldedText): string {
 }
 
 export const matchInitials: MatchRule = (text, query) =>
-  getInitials(text).startsWith(query.letters)
+  query.terms.length === 1 && getInitials(text).startsWith(query.letters)
     ? text.wordStarts
         .slice(0, query.letters.length)
         .map(start => ({ start, end: start + 1 }))

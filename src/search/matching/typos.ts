@@ -1,11 +1,8 @@
-import { type FoldedText, splitAtSpaces } from './foldText';
+import type { FoldedText } from './foldText';
 import { type MatchRule, matchTerms, spansSpace } from './matchRules';
-import type { Query } from './parseQuery';
 import type { TextRange } from './textRange';
 
-const MIN_LETTER_COUNT = 4;
-/** Fixing the split lets each further keystroke narrow the previous scans. */
-const MAX_SPLIT_OFFSET = 4;
+export const MIN_LETTER_COUNT = 4;
 /** Digits, and jamo other than vowels, so that a Hangul syllable counts once. */
 const UNCOUNTED_LETTERS = /[\d\u1100-\u115f]/g;
 
@@ -14,7 +11,11 @@ export function allowsTypo(letters: string): boolean {
 }
 
 /** Returns where `term` ends if it is at `start` with at most one typo, or -1. */
-function findEndWithTypo(letters: string, start: number, term: string): number {
+export function findEndWithTypo(
+  letters: string,
+  start: number,
+  term: string,
+): number {
   let index = 0;
   while (index < term.length && letters[start + index] === term[index]) {
     index++;
@@ -85,29 +86,3 @@ export const matchWithTypo: MatchRule = (text, query) => {
     query.terms.length > 1 && query.terms.length <= text.wordStarts.length;
   return mayMatchTerms ? matchTermsWithTypo(text, query) : null;
 };
-
-/**
- * Returns three sets of substrings. A text that `matchWithTypo` accepts contains
- * all of one set: the typo is after the split, before it, or a swap across it.
- */
-export function listTypoFragments(query: Query): string[][] {
-  const { letters, spaceOffsets } = query;
-  const split = Math.min(Math.floor(letters.length / 2), MAX_SPLIT_OFFSET);
-  const swapped =
-    letters.slice(0, split - 1) +
-    letters[split] +
-    letters[split - 1] +
-    letters.slice(split + 1);
-  const sliceTerms = (text: string, start: number, end: number): string[] =>
-    splitAtSpaces({
-      letters: text.slice(start, end),
-      spaceOffsets: spaceOffsets
-        .filter(offset => offset > start && offset < end)
-        .map(offset => offset - start),
-    });
-  return [
-    sliceTerms(letters, 0, split),
-    sliceTerms(letters, split, letters.length),
-    sliceTerms(swapped, 0, letters.length),
-  ];
-}
