@@ -2,6 +2,7 @@ import type { ButtonKey } from '../../src/constants/buttons';
 import type { NowPlaying, WidgetsService } from '../../src/services/widgets';
 import type { WidgetBinding, WidgetSize } from '../../src/types/widget';
 import { createEmitter } from '../../src/utils/createEmitter';
+import type { Size } from '../../src/widget/breakpoints';
 import type { WidgetSnapshot } from '../../src/widget/snapshot';
 import { SAMPLE_TRACK, SAMPLE_WALLPAPER_PALETTES } from '../sample/homeScreen';
 import type { FakePhone } from './phone';
@@ -10,6 +11,8 @@ export interface FakeWidgets extends WidgetsService {
   bindings: WidgetBinding[];
   /** The provider that each widget id was pinned with. */
   readonly sizes: Map<number, WidgetSize>;
+  /** Sizes set with the launcher's handles, by widget id. */
+  readonly resizes: Map<number, Size>;
   /** By config id; null is the default bar. */
   readonly snapshots: Map<string | null, WidgetSnapshot>;
   canPin: boolean;
@@ -41,6 +44,7 @@ export function createFakeWidgets(phone: FakePhone): FakeWidgets {
   const widgets: FakeWidgets = {
     bindings: [],
     sizes: new Map(),
+    resizes: new Map(),
     snapshots: new Map(),
     canPin: phone.apiLevel >= 26,
     failedButtons: [],

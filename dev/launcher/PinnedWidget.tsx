@@ -42,7 +42,9 @@ export function PinnedWidget({
   const [activeButtons, setActiveButtons] = useState<ButtonKey[]>([]);
   const snapshot =
     widgets.snapshots.get(configId) ?? widgets.snapshots.get(null);
-  const { width, height } = NOMINAL_SIZES[widgets.sizes.get(widgetId) ?? '4x1'];
+  const { width, height } =
+    widgets.resizes.get(widgetId) ??
+    NOMINAL_SIZES[widgets.sizes.get(widgetId) ?? '4x1'];
 
   function handleSlotPress({
     key,

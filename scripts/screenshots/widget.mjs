@@ -30,7 +30,10 @@ function createScene(name, bars, { query = '', prepare } = {}) {
         const { runtime, services } = window.perch;
         const [sampleConfig] = runtime.store.getState().configs;
         services.widgets.removeWidget(services.widgets.bindings[0].widgetId);
-        for (const [index, { keys, ...overrides }] of overridesList.entries()) {
+        for (const [
+          index,
+          { keys, resize, ...overrides },
+        ] of overridesList.entries()) {
           const payload = {
             ...sampleConfig,
             ...overrides,
@@ -44,16 +47,14 @@ function createScene(name, bars, { query = '', prepare } = {}) {
           };
           runtime.store.dispatch({ type: 'configs/configSaved', payload });
           await services.widgets.requestPin(payload.id, payload.size);
+          const { widgetId } = services.widgets.bindings.at(-1);
+          services.widgets.resizes.set(widgetId, resize);
         }
       }, bars);
       await page.waitForFunction(() =>
         window.perch.services.widgets.snapshots.has('bar-0'),
       );
       await prepare?.(page);
-      await page
-        .getByRole('button', { name: /^Search with/ })
-        .first()
-        .evaluate(field => field.scrollIntoView({ block: 'center' }));
     },
   };
 }
@@ -113,12 +114,18 @@ export const scenes = [
       },
     },
   ),
-  createScene(
-    'narrowest',
-    [0, 1, 3].map(count => ({
+  createScene('smallest', [
+    ...[0, 1, 3].map(count => ({
       keys: BUTTON_KEYS.slice(0, count),
-      size: '4x1',
+      resize: { width: 180, height: 48 },
     })),
-    { prepare: page => page.setViewportSize({ width: 196, height: 640 }) },
-  ),
+    {
+      ...LUMEN,
+      keys: BUTTON_KEYS,
+      cornerRadius: 32,
+      resize: { width: 180, height: 48 },
+    },
+    { ...MEDIA_BARS[2], resize: { width: 180, height: 110 } },
+    { ...MEDIA_BARS[2], resize: { width: 180, height: 220 } },
+  ]),
 ];

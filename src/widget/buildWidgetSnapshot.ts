@@ -24,13 +24,14 @@ function resolveParam(
   { type, param }: ButtonSlot,
   engineId: EngineId,
 ): string | null {
+  const { urlTemplate } = ENGINES[engineId];
+  if (type === 'weather') {
+    return buildEngineUrl(urlTemplate, i18n.t('widget.weatherQuery'));
+  }
   if (type !== 'urlOrQuery' || param === null) {
     return param;
   }
-  return (
-    parseWebUrl(param)?.href ??
-    buildEngineUrl(ENGINES[engineId].urlTemplate, param.trim())
-  );
+  return parseWebUrl(param)?.href ?? buildEngineUrl(urlTemplate, param.trim());
 }
 
 function buildSlot(button: ButtonSlot, engineId: EngineId): WidgetSlot {

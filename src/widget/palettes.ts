@@ -1,8 +1,9 @@
 import { colord, extend, type Colord } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
 import type { ColorScheme, WidgetPalette } from './snapshot';
 
-extend([a11yPlugin]);
+extend([a11yPlugin, mixPlugin]);
 
 const MIN_CONTRAST = 4.5;
 const BLACK = colord('#000000');
@@ -55,17 +56,17 @@ function isReadable(color: Colord, backgrounds: Colord[]): boolean {
   return backgrounds.every(other => color.contrast(other) >= MIN_CONTRAST);
 }
 
+/** Shifts towards the text colour only where there is contrast to spare. */
 function deriveContainer(background: Colord, isLight: boolean): Colord {
-  const { l: lightness } = background.toHsl();
-  if (isLight) {
-    return lightness > 95
-      ? background.darken(0.06)
-      : background.lighten(Math.min(0.1, (99 - lightness) / 100));
+  const luminance = background.luminance();
+  if (!isLight) {
+    return luminance < 0.06
+      ? background.mix(WHITE, 0.1)
+      : background.mix(BLACK, 0.16);
   }
-  const lighterColor = quantise(background.lighten(0.08));
-  return lighterColor.contrast(WHITE) >= 7
-    ? lighterColor
-    : background.darken(0.08);
+  return luminance > 0.88
+    ? background.mix(BLACK, 0.06)
+    : background.mix(WHITE, 0.8 * luminance);
 }
 
 /** Keeps `backgroundHex` exactly, and tints the other colours with its hue. */

@@ -12,7 +12,7 @@ export interface WidgetSlot {
   label: string;
   icon: IconName;
   activeIcon: IconName | null;
-  /** For `urlOrQuery`, the final http or https URL. */
+  /** The final http or https URL for `urlOrQuery`, and the fallback URL for `weather`. */
   param: string | null;
   permission: PermissionId | null;
   minApi: number;

@@ -22,14 +22,16 @@ export function BarCell({
   children,
 }: BarCellProps): ReactElement {
   const isWide = row.kind === 'buttons' || row.kind === 'recentApps';
+  // In the field row, the container belongs to the field.
+  const hasContainer = row.hasContainer && row.kind === 'buttons';
   return (
     <BarTarget
       label={label}
       onPress={onPress}
       style={[styles.cell, isWide ? styles.wide : styles.narrow]}
     >
-      {(isHighlighted || (isWide && row.hasContainer)) && (
-        <BarContainer isHighlighted={isHighlighted} />
+      {(isHighlighted || hasContainer) && (
+        <BarContainer isHighlighted={isHighlighted} isCompact={!hasContainer} />
       )}
       {children}
     </BarTarget>

@@ -6,18 +6,21 @@ import { useBar } from './barContext';
 interface BarContainerProps {
   /** Draws the opaque shape of a toggle that is on. */
   isHighlighted?: boolean;
+  /** Surrounds the icon instead of filling the cell. */
+  isCompact?: boolean;
 }
 
 /** The tonal shape behind the field or a button. */
 export function BarContainer({
   isHighlighted = false,
+  isCompact = false,
 }: BarContainerProps): ReactElement {
   const { snapshot, palette } = useBar();
   const { containerRadius, opacity } = snapshot.appearance;
   return (
     <View
       style={[
-        styles.container,
+        isCompact ? styles.compact : styles.container,
         { borderRadius: containerRadius },
         isHighlighted
           ? { backgroundColor: palette.content }
@@ -29,4 +32,9 @@ export function BarContainer({
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: METRICS.containerInset },
+  compact: {
+    position: 'absolute',
+    width: METRICS.highlightSize,
+    height: METRICS.highlightSize,
+  },
 });

@@ -22,7 +22,7 @@ interface ConfigPreviewProps {
 }
 
 /** The bar of `config` at its nominal size on a wallpaper, scaled to the available width. */
-function ConfigPreviewView({
+export const ConfigPreview = memo(function ConfigPreviewView({
   config,
   canPage = false,
   style,
@@ -74,9 +74,7 @@ function ConfigPreviewView({
       </View>
     </View>
   );
-}
-
-export const ConfigPreview = memo(ConfigPreviewView);
+});
 
 const styles = StyleSheet.create({
   frame: {

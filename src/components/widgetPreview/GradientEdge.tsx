@@ -9,7 +9,9 @@ interface GradientEdgeProps {
 }
 
 /** Lumen's edge, built as in widget_bar.xml: two clipped outlines joined by gradient lines. */
-function GradientEdgeView({ cornerRadius }: GradientEdgeProps): ReactElement {
+export const GradientEdge = memo(function GradientEdgeView({
+  cornerRadius,
+}: GradientEdgeProps): ReactElement {
   const { Gradient } = useServices().views;
   const outlineStyle = [styles.outline, { borderRadius: cornerRadius }];
   return (
@@ -28,9 +30,7 @@ function GradientEdgeView({ cornerRadius }: GradientEdgeProps): ReactElement {
       </View>
     </View>
   );
-}
-
-export const GradientEdge = memo(GradientEdgeView);
+});
 
 const styles = StyleSheet.create({
   edge: { position: 'absolute', inset: 0, flexDirection: 'row' },

@@ -12,6 +12,12 @@
         style="@style/WidgetContainer" />
 
     <ImageView
+        android:id="@+id/widget_highlight"
+        style="@style/WidgetIcon"
+        android:layout_width="@dimen/widget_highlight_size"
+        android:layout_height="@dimen/widget_highlight_size" />
+
+    <ImageView
         android:id="@+id/widget_icon"
         style="@style/WidgetIcon" />
 

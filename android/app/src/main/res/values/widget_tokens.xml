@@ -9,13 +9,14 @@
     <dimen name="widget_badge_size">28dp</dimen>
     <dimen name="widget_badge_text_size">14dp</dimen>
     <dimen name="widget_icon_size">22dp</dimen>
+    <dimen name="widget_highlight_size">40dp</dimen>
     <dimen name="widget_warning_size">14dp</dimen>
     <dimen name="widget_warning_offset">11dp</dimen>
     <dimen name="widget_app_icon_size">38dp</dimen>
     <dimen name="widget_button_app_icon_size">28dp</dimen>
     <dimen name="widget_title_text_size">14dp</dimen>
     <dimen name="widget_caption_text_size">12dp</dimen>
-    <dimen name="widget_edge_width">1.5dp</dimen>
+    <dimen name="widget_edge_width">2dp</dimen>
     <dimen name="widget_edge_cap_width">32dp</dimen>
     <dimen name="widget_edge_outline_width">96dp</dimen>
     <dimen name="widget_hint_text_size">16sp</dimen>
