@@ -140,7 +140,7 @@ export function SearchScreen({
   const runLaunchAction = useEffectEvent(() => {
     if (route === 'voiceSearch') {
       startVoiceSearch();
-    } else if (route === 'pasteAndGo') {
+    } else if (route === 'pasteAndGo' && !view.isTooLong) {
       const url = parseWebUrl(request.text);
       if (url) {
         actions.openUrl(url.href);

@@ -101,6 +101,13 @@ describe('paste and go', () => {
     );
   });
 
+  test('refuses an overlong web address, which may have been cut short', async () => {
+    const { services } = await renderPaste(
+      `https://example.com/${'a'.repeat(2000)}`,
+    );
+    expect(services.phone.openedTargets).toEqual([]);
+  });
+
   test('reports an empty clipboard', async () => {
     await renderPaste('');
     expect(
