@@ -16,6 +16,9 @@ import {
 import { ExpressionField } from './ExpressionField';
 import { OutcomeLine } from './OutcomeLine';
 
+/** What the field holds without scrolling on the narrowest phone. */
+const MAX_FIELD_CHARACTER_COUNT = 20;
+
 interface CalculatorScreenProps {
   onClose: () => void;
 }
@@ -29,7 +32,10 @@ export function CalculatorScreen({
   const outcome = getOutcome(state);
   const result = outcome?.result;
   const isAnswer = isShowingAnswer(state);
-  const repeatsField = isAnswer || result === state.text.replace('−', '-');
+  // A number that overflows the field is repeated below it, where it wraps.
+  const isOutcomeRedundant =
+    result === state.text.replace('−', '-') &&
+    result.length <= MAX_FIELD_CHARACTER_COUNT;
 
   return (
     <ToolScreen
@@ -51,7 +57,7 @@ export function CalculatorScreen({
           </AppText>
         )}
         <ExpressionField state={state} dispatch={dispatch} />
-        {!isAnswer && <OutcomeLine outcome={repeatsField ? null : outcome} />}
+        <OutcomeLine outcome={isOutcomeRedundant ? null : outcome} />
       </ScrollView>
       <View style={styles.actions}>
         <IconButton

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import type { Evaluation } from '../../utils/evaluateExpression';
 import { Numerals } from '../tools/Numerals';
 
-const LONG_RESULT_LENGTH = 15;
+const LONG_RESULT_LENGTH = 13;
 
 interface OutcomeLineProps {
   outcome: Evaluation | null;
@@ -23,7 +23,7 @@ export function OutcomeLine({ outcome }: OutcomeLineProps): ReactElement {
     <View aria-live="polite" style={styles.line}>
       {!!outcome?.result && (
         <Numerals
-          fontSize={outcome.result.length > LONG_RESULT_LENGTH ? 20 : 30}
+          fontSize={outcome.result.length > LONG_RESULT_LENGTH ? 18 : 30}
           color="onSurfaceVariant"
           style={styles.result}
         >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { PermissionSheet } from '../../components/PermissionSheet';
 import { useHasPermission } from '../../hooks/useHasPermission';
@@ -11,6 +10,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { formatDuration } from '../tools/formatDuration';
 import { Numerals } from '../tools/Numerals';
 import { LevelMeter } from './LevelMeter';
+import { RecordButton } from './RecordButton';
 
 type RecordError = 'storageFull' | 'record' | 'stop';
 
@@ -63,14 +63,9 @@ export function RecordPanel({ onBeforeStart }: RecordPanelProps): ReactElement {
           </Numerals>
         )}
         {progress && <LevelMeter progress={progress} />}
-        <IconButton
-          icon={progress ? 'square' : 'mic'}
-          iconSize={30}
-          label={t(progress ? 'recorder.stop' : 'recorder.record')}
-          color={progress ? 'onError' : 'onPrimary'}
-          background={progress ? 'error' : 'primary'}
+        <RecordButton
+          isRecording={progress !== null}
           onPress={toggleRecording}
-          style={styles.button}
         />
         <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
           {progress ? t('recorder.recordingHint') : idleHint}
@@ -88,6 +83,5 @@ export function RecordPanel({ onBeforeStart }: RecordPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: 10, padding: 16 },
-  button: { width: 76, height: 76, marginTop: 4 },
   hint: { textAlign: 'center' },
 });

@@ -1,4 +1,9 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import {
+  Suspense,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -16,13 +21,18 @@ import { RecordPanel } from './RecordPanel';
 import { usePlayback } from './usePlayback';
 import { useRecordings } from './useRecordings';
 
+const FADE_HEIGHT = 24;
+
 interface RecorderScreenProps {
   onClose: () => void;
 }
 
 export function RecorderScreen({ onClose }: RecorderScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { recorder } = useServices();
+  const {
+    recorder,
+    views: { BottomFade },
+  } = useServices();
   const showToast = useToast();
   const isRecording = useSyncExternalStore(
     recorder.onProgressChange,
@@ -69,19 +79,23 @@ export function RecorderScreen({ onClose }: RecorderScreenProps): ReactElement {
       );
     }
     return (
-      <FlatList
-        data={recordings}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <RecordingRow
-            recording={item}
-            playback={playback?.recordingId === item.id ? playback : null}
-            controls={controls}
-            canPlay={!isRecording}
-            onDelete={setRecordingToDelete}
+      <Suspense>
+        <BottomFade fadeHeight={FADE_HEIGHT}>
+          <FlatList
+            data={recordings}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => (
+              <RecordingRow
+                recording={item}
+                playback={playback?.recordingId === item.id ? playback : null}
+                controls={controls}
+                canPlay={!isRecording}
+                onDelete={setRecordingToDelete}
+              />
+            )}
           />
-        )}
-      />
+        </BottomFade>
+      </Suspense>
     );
   };
 
@@ -110,5 +124,9 @@ export function RecorderScreen({ onClose }: RecorderScreenProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  list: {
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: FADE_HEIGHT,
+  },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useRuntime';
 import { useSearchWindowState } from '../../hooks/useSearchWindowState';
@@ -25,19 +25,14 @@ export function usePlayback(): [Playback | null, PlaybackControls] {
   const showToast = useToast();
   const { isResumed } = useSearchWindowState();
   const [playback, setPlayback] = useState<Playback | null>(null);
-  const latestCall = useRef<Promise<void>>(null);
 
   const controls = useMemo((): PlaybackControls => {
     const updatePlayback = (changes: Partial<Playback>): void =>
       setPlayback(current => current && { ...current, ...changes });
-    // The player rejects a start that a later call supersedes; that is no failure.
     const watchCall = (call: Promise<void>): void => {
-      latestCall.current = call;
       call.catch(() => {
-        if (latestCall.current === call) {
-          setPlayback(null);
-          showToast(t('recorder.errors.play'));
-        }
+        setPlayback(null);
+        showToast(t('recorder.errors.play'));
       });
     };
     const stop = (): void => {

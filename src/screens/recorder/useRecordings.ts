@@ -10,10 +10,13 @@ interface RecordingsModel {
   reloadRecordings: () => void;
 }
 
-/** Reloads when a recording ends and on each resume, since the gallery can delete videos. */
+/**
+ * Reloads when a recording ends and when the user returns, since the gallery
+ * can delete a video and the notification shade can finish one.
+ */
 export function useRecordings(isRecording: boolean): RecordingsModel {
   const { recorder } = useServices();
-  const { isResumed } = useSearchWindowState();
+  const { hasFocus, isResumed } = useSearchWindowState();
   const [recordings, setRecordings] = useState<Recording[] | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -35,7 +38,7 @@ export function useRecordings(isRecording: boolean): RecordingsModel {
     if (isResumed) {
       reloadRecordings();
     }
-  }, [isRecording, isResumed, reloadRecordings]);
+  }, [hasFocus, isRecording, isResumed, reloadRecordings]);
 
   return { recordings, hasFailed, reloadRecordings };
 }

@@ -10,7 +10,7 @@ const BUTTONS = {
   pause: { icon: 'pause', command: 'pause' },
   resume: { icon: 'play', command: 'resume' },
   reset: { icon: 'rotate-ccw', command: 'reset' },
-  stop: { icon: 'square', command: 'reset' },
+  stop: { icon: 'circle-stop', command: 'reset' },
   restart: { icon: 'rotate-ccw', command: 'start' },
 } as const;
 

@@ -9,8 +9,8 @@ import { Numerals } from '../tools/Numerals';
 import { ProgressRing } from './ProgressRing';
 
 const DEFAULT_SIZE = 280;
-const MAX_SIZE = 440;
-const RING_MARGIN = 12;
+const MAX_SIZE = 480;
+const RING_MARGIN = 24;
 
 const PHASE_COLORS = {
   running: 'primary',

@@ -25,6 +25,7 @@ function startProcess() {
     removeRecordBackListener: jest.fn(),
     startPlayer: jest.fn(),
     stopPlayer: jest.fn(),
+    pausePlayer: jest.fn(),
     addPlayBackListener: jest.fn(),
     addPlaybackEndListener: jest.fn(),
     setSubscriptionDuration: jest.fn(),
@@ -202,4 +203,18 @@ test('plays a file and reports its position', async () => {
   sound.addPlayBackListener.mock.lastCall[0]({ currentPosition: 700 });
   expect(sound.startPlayer).toHaveBeenCalledWith('file:///a.aac');
   expect(onProgress).toHaveBeenCalledWith(700);
+});
+
+test('pauses only once the file has been prepared', async () => {
+  const calls = [];
+  sound.startPlayer.mockImplementation(async () => {
+    await new Promise(setImmediate);
+    calls.push('prepared');
+  });
+  sound.pausePlayer.mockImplementation(() => calls.push('paused'));
+  await Promise.all([
+    recorder.player.start('file:///a.aac', {}),
+    recorder.player.pause(),
+  ]);
+  expect(calls).toEqual(['prepared', 'paused']);
 });

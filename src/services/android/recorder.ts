@@ -1,6 +1,7 @@
 import type { EventSubscription } from 'react-native';
 import NativePerchRecorder from '../../specs/NativePerchRecorder';
 import { createEmitter } from '../../utils/createEmitter';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import type {
   RecorderService,
   Recording,
@@ -27,16 +28,8 @@ const MIN_DURATION_MS = 10_000;
 const progressChanges = createEmitter();
 let progress: RecordingProgress | null = null;
 let session: { path: string; stopRequests: EventSubscription } | null = null;
-let pendingOperation: Promise<unknown> = Promise.resolve();
-
 /** Keeps a listing from renaming a file that is being opened or closed. */
-function runExclusively<Result>(
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  const result = pendingOperation.then(operation, operation);
-  pendingOperation = result;
-  return result;
-}
+const enqueueOperation = createSerialQueue();
 
 function setProgress(value: RecordingProgress | null): void {
   progress = value;
@@ -60,7 +53,7 @@ async function endSession(): Promise<void> {
 }
 
 function stopRecording(): Promise<void> {
-  return runExclusively(endSession);
+  return enqueueOperation(endSession);
 }
 
 async function beginSession(): Promise<RecordingStartResult> {
@@ -128,10 +121,10 @@ async function listScreenRecordings(): Promise<Recording[]> {
 export const androidRecorder: RecorderService = {
   getProgress: () => progress,
   onProgressChange: progressChanges.subscribe,
-  startRecording: () => runExclusively(beginSession),
+  startRecording: () => enqueueOperation(beginSession),
   stopRecording,
   listRecordings: async () => [
-    ...(await runExclusively(() => listVoiceFiles(session?.path))),
+    ...(await enqueueOperation(() => listVoiceFiles(session?.path))),
     ...(await listScreenRecordings()),
   ],
   // react-native-share treats a content URI as a file path, so Kotlin shares videos.

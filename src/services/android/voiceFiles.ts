@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import NativePerchRecorder from '../../specs/NativePerchRecorder';
 import { createId } from '../../utils/createId';
 import type { Recording } from '../recorder';
@@ -26,8 +27,7 @@ function getFilePath({ fileUri }: Recording): string {
 /** react-native-share can serve the cache directory, but not the files directory. */
 async function getShareCopyPath({ createdAt }: Recording): Promise<string> {
   const { CachesDirectoryPath } = await loadFileSystem();
-  const { lightFormat } = await import('date-fns/lightFormat');
-  const timestamp = lightFormat(createdAt, 'yyyy-MM-dd_HH-mm-ss');
+  const timestamp = format(createdAt, 'yyyy-MM-dd_HH-mm-ss');
   return `${CachesDirectoryPath}/Perch_${timestamp}.aac`;
 }
 
