@@ -53,7 +53,9 @@ function listReceiverTypes(source, linePrefix) {
 
 /** Returns a predicate for the diagnostics that a build with the SDK has too. */
 export function createDiagnosticFilter(sources) {
-  const sourcesByPath = new Map(sources.map(s => [s.filePath, s]));
+  const sourcesByPath = new Map(
+    sources.map(source => [source.filePath, source]),
+  );
   const selfContainedTypes = new Set(listSelfContainedTypes(sources));
   const importableNames = new Set(
     sources.flatMap(source => [
@@ -75,6 +77,7 @@ export function createDiagnosticFilter(sources) {
 
   function isUnresolvedAppName({ source, lines, lineIndex, prefix, message }) {
     const name = message.match(/^Unresolved reference '(\w+)'\.$/)?.[1];
+    // A lambda parameter of an Android type is reported under the type's name.
     const isAtName = lines[lineIndex].startsWith(name, prefix.length);
     if (!name || !isAtName || listImportedNames(source).includes(name)) {
       return false;
@@ -138,6 +141,9 @@ export function createDiagnosticFilter(sources) {
         return isInCallToAppCode(location);
       case 'ARGUMENT_TYPE_MISMATCH':
         return NUMBER_MISMATCH.test(message) && isInCallToAppCode(location);
+      case 'NO_ELSE_IN_WHEN':
+        // The missing branches are named only when the subject's type is known.
+        return message.includes("Add the '");
       case 'NOTHING_TO_OVERRIDE':
         return isMemberOfSpecSubclass(lines, lineIndex);
       default:

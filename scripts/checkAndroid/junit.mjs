@@ -25,7 +25,9 @@ function usesSource(source, dependency) {
 /** The sources that need no Android class, directly or through another file. */
 function selectPureSources(sources) {
   const impureSources = new Set(
-    sources.filter(({ imports }) => !imports.every(i => PURE_IMPORT.test(i))),
+    sources.filter(
+      ({ imports }) => !imports.every(name => PURE_IMPORT.test(name)),
+    ),
   );
   // Iterating a Set also visits the entries added during the loop.
   for (const dependency of impureSources) {

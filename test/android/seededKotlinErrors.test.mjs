@@ -100,6 +100,7 @@ const FAULTY_STATEMENTS = {
   'WordCounter.countWords(note)': /No value passed for parameter 'limit'/,
   'NotePlayer()': /No value passed for parameter 'context'/,
   'NotePlayer(context, note)': /\[TOO_MANY_ARGUMENTS\]/,
+  'when (note.text.isEmpty()) { true -> Unit }': /\[NO_ELSE_IN_WHEN\]/,
   'Note(body = "")': /\[NAMED_PARAMETER_NOT_FOUND\]/,
   'WordCounter.countWords(note, 1.5)': /\[ARGUMENT_TYPE_MISMATCH\]/,
 };

@@ -99,7 +99,9 @@ export const findUndeclaredComponentClasses: Rule = project => {
 
 export const findFiltersWithoutExportedAttribute: Rule = project =>
   listComponents(project)
-    .filter(({ children }) => children.some(c => c.tag === 'intent-filter'))
+    .filter(({ children }) =>
+      children.some(child => child.tag === 'intent-filter'),
+    )
     .filter(({ attributes }) => !attributes['android:exported'])
     .map(({ name }) => name);
 
@@ -109,7 +111,9 @@ export const findDuplicateAuthorities: Rule = project => {
   );
   // The app's entry comes first, and overrides a library's of the same name.
   const authorities = providers
-    .filter(entry => entry === providers.find(p => p.name === entry.name))
+    .filter(
+      entry => entry === providers.find(({ name }) => name === entry.name),
+    )
     .map(({ attributes }) => attributes['android:authorities']);
   return findDuplicates(authorities);
 };
