@@ -11,6 +11,8 @@ const CODE_THAT_SEARCH_MUST_NOT_EVALUATE = {
   sound: /react-native-nitro-sound\/|^src\/screens\/recorder\//,
   editor:
     /@react-native-community\/slider\/|^src\/screens\/(editor|picker|templates)\//,
+  // One import that Paper's Babel plugin cannot map loads all its components.
+  'unused Paper': /react-native-paper\/lib\/module\/index\.js/,
 };
 
 export function findDevelopmentModules(modules) {

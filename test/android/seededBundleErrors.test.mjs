@@ -42,6 +42,7 @@ for (const [category, modulePath] of Object.entries({
   'web view': 'node_modules/react-native-webview/index.js',
   sound: 'node_modules/react-native-nitro-sound/lib/module/index.js',
   editor: 'src/screens/editor/EditorScreen.tsx',
+  'unused Paper': 'node_modules/react-native-paper/lib/module/index.js',
 })) {
   test(`rejects ${category} code that a timer evaluates after rendering`, async () => {
     const problems = await checkSampleBundle(
