@@ -1,8 +1,8 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LoadingIndicator } from '../components/LoadingIndicator';
 import { WindowShell } from '../components/root/WindowShell';
-import { useServices } from '../hooks/useRuntime';
+import { useSearchWindowState } from '../hooks/useSearchWindowState';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsLoading } from '../store/selectors';
 import { RootNavigator } from './RootNavigator';
@@ -10,13 +10,9 @@ import type { RootRoutes } from './routes';
 
 /** MainActivity's window. Back closes the top sheet, then the top screen. */
 export function MainWindow(): ReactElement {
-  const { searchWindow } = useServices();
   const themeMode = useAppSelector(state => state.settings.appTheme);
   const isLoading = useAppSelector(selectIsLoading);
-  const isSearchResumed = useSyncExternalStore(
-    searchWindow.onStateChange,
-    () => searchWindow.getState().isResumed,
-  );
+  const isSearchResumed = useSearchWindowState().isResumed;
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [canGoBack, setCanGoBack] = useState(false);
 

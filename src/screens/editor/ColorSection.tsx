@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -12,6 +12,7 @@ import { HexField } from './HexField';
 import { useDraftSelector, useDraftStore } from './useDraft';
 
 const WALLPAPER_COLORS_API = 31;
+const MIN_HEX_FIELD_WIDTH = 130;
 
 const SWATCHES = [
   { name: 'automatic', colorHex: null },
@@ -24,6 +25,7 @@ const SWATCHES = [
 
 export function ColorSection(): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { apiLevel } = useServices().device;
   const { updateDraft } = useDraftStore();
   const usesWallpaper = useDraftSelector(draft => draft.dynamicColor);
@@ -47,7 +49,12 @@ export function ColorSection(): ReactElement {
             ))}
           </View>
           <View style={styles.custom}>
-            <View style={styles.hexField}>
+            <View
+              style={[
+                styles.hexField,
+                { flexBasis: MIN_HEX_FIELD_WIDTH * fontScale },
+              ]}
+            >
               <HexField />
             </View>
             <Button
@@ -86,7 +93,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginHorizontal: -4,
   },
-  custom: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  hexField: { flex: 1 },
+  custom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 8,
+  },
+  hexField: { flexGrow: 1, flexShrink: 1 },
   mixButton: { minHeight: 50, borderRadius: 14 },
 });

@@ -36,9 +36,16 @@ export function PreviewLayout({
       {header}
       <View style={[styles.body, hasTwoColumns && styles.columns]}>
         <View
-          style={hasTwoColumns ? styles.previewBeside : styles.previewAbove}
+          style={
+            hasTwoColumns
+              ? [
+                  styles.previewBeside,
+                  { marginBottom: insets.bottom + SCREEN_MARGIN },
+                ]
+              : styles.previewAbove
+          }
         >
-          <DraftPreview />
+          <DraftPreview fillsHeight={hasTwoColumns} />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -65,6 +72,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 8,
   },
-  previewBeside: { width: '46%', paddingStart: SCREEN_MARGIN, paddingTop: 8 },
+  previewBeside: {
+    width: '46%',
+    maxHeight: 480,
+    paddingStart: SCREEN_MARGIN,
+    paddingTop: 8,
+  },
   controls: { paddingHorizontal: SCREEN_MARGIN },
 });

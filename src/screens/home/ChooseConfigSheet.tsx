@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PermissionSheet } from '../../components/PermissionSheet';
@@ -80,6 +81,7 @@ export function ChooseConfigSheet({
       <PreviewList
         data={[...storedConfigs, ...unsavedConfigs]}
         ListEmptyComponent={LoadingIndicator}
+        style={styles.list}
         renderCard={config => (
           <ConfigOption
             config={config}
@@ -92,3 +94,7 @@ export function ChooseConfigSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+});

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
+
+/** Grows with the font scale, so that large text stacks the buttons. */
+const MIN_BUTTON_WIDTH = 128;
 
 interface CreateButtonsProps {
   /** True where another button is the main action. */
@@ -16,6 +19,11 @@ export function CreateButtons({
   onTemplates,
 }: CreateButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [
+    styles.button,
+    { flexBasis: MIN_BUTTON_WIDTH * fontScale },
+  ];
   return (
     <View style={styles.row}>
       <Button
@@ -23,14 +31,14 @@ export function CreateButtons({
         icon={isSecondary ? undefined : 'plus'}
         variant={isSecondary ? 'neutral' : 'primary'}
         onPress={onNewWidget}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         label={t('home.templates')}
         icon={isSecondary ? undefined : 'layout-template'}
         variant="neutral"
         onPress={onTemplates}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
@@ -38,5 +46,5 @@ export function CreateButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 12 },
+  button: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ConfigPreview } from '../../components/widgetPreview/ConfigPreview';
-import { useSampleConfig } from './useSampleConfig';
+import { HomeScreenIllustration } from './HomeScreenIllustration';
+
+const MIN_STACKED_HEIGHT = 600;
 
 interface FirstWidgetPromptProps {
   onPinDefaultBar: () => void;
@@ -19,14 +19,13 @@ export function FirstWidgetPrompt({
 }: FirstWidgetPromptProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const config = useSampleConfig();
-  const isLandscape = width > height;
+  const hasTwoColumns = width > height && height < MIN_STACKED_HEIGHT;
   return (
-    <View style={[styles.prompt, isLandscape && styles.columns]}>
-      <Card style={isLandscape && styles.column}>
-        <ConfigPreview config={config} />
-      </Card>
-      <View style={[styles.actions, isLandscape && styles.column]}>
+    <View style={[styles.prompt, hasTwoColumns && styles.columns]}>
+      <View style={hasTwoColumns && styles.column}>
+        <HomeScreenIllustration />
+      </View>
+      <View style={[styles.actions, hasTwoColumns && styles.column]}>
         <AppText role="heading" variant="header" style={styles.title}>
           {t('home.empty')}
         </AppText>

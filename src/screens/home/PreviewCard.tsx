@@ -23,15 +23,16 @@ export function PreviewCard({
   ...touchableProps
 }: PreviewCardProps): ReactElement {
   return (
-    <Card style={style}>
+    <Card style={[styles.fill, style]}>
       {/* The caption is the same control, so TalkBack skips this one. */}
       <Touchable
         aria-hidden
         focusable={false}
         onPress={touchableProps.onPress}
         onLongPress={touchableProps.onLongPress}
+        style={styles.fill}
       >
-        <ConfigPreview config={config} />
+        <ConfigPreview config={config} style={styles.fill} />
       </Touchable>
       <View style={styles.footer}>
         <Touchable
@@ -53,6 +54,8 @@ export function PreviewCard({
 }
 
 const styles = StyleSheet.create({
+  // Cards side by side get the same height.
+  fill: { flexGrow: 1 },
   // With large text, the actions wrap below the caption.
   footer: {
     flexDirection: 'row',

@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,9 +7,8 @@ import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Note } from '../../components/Note';
 import { SheetMessage } from '../../components/SheetMessage';
 import { TextField } from '../../components/TextField';
-import { useServices } from '../../hooks/useRuntime';
+import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { createSearchIndex } from '../../search/searchIndex';
-import type { InstalledApp } from '../../services/apps';
 import { AppOption } from './AppOption';
 import type { SlotParameter } from './parameterRules';
 
@@ -29,29 +22,12 @@ export function AppChooser({
   onSubmit,
 }: AppChooserProps): ReactElement {
   const { t } = useTranslation();
-  const { apps: appsService } = useServices();
-  const [apps, setApps] = useState<InstalledApp[]>([]);
-  const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>(
-    'loading',
-  );
+  const { status, apps, reload } = useInstalledApps();
   const [query, setQuery] = useState('');
   const index = useMemo(() => createSearchIndex(apps), [apps]);
   const matchingApps = query.trim()
     ? index.findMatches(query, apps.length).map(match => match.item)
     : apps;
-
-  const loadApps = useCallback(() => {
-    setStatus('loading');
-    appsService.listApps().then(
-      installedApps => {
-        const { compare } = new Intl.Collator();
-        setApps([...installedApps].sort((a, b) => compare(a.label, b.label)));
-        setStatus('ready');
-      },
-      () => setStatus('failed'),
-    );
-  }, [appsService]);
-  useEffect(loadApps, [loadApps]);
 
   return (
     <View style={styles.chooser}>
@@ -67,7 +43,7 @@ export function AppChooser({
       {status === 'loading' && <LoadingIndicator />}
       {status === 'failed' && (
         <Note tone="warning" message={t('picker.app.failed')}>
-          <Button label={t('common.retry')} isCompact onPress={loadApps} />
+          <Button label={t('common.retry')} isCompact onPress={reload} />
         </Note>
       )}
       {status === 'ready' && (

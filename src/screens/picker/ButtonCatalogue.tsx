@@ -39,7 +39,10 @@ export function ButtonCatalogue({
           key => (
             <View
               key={key}
-              style={[styles.cell, { width: `${100 / columnCount}%` }]}
+              style={[
+                styles.cell,
+                { width: `${Math.floor(100 / columnCount)}%` },
+              ]}
             >
               <ButtonTile
                 buttonKey={key}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     paddingVertical: 10,
     borderRadius: 16,
   },

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import {
   BUTTON_CATEGORIES,
   type ButtonCategory,
 } from '../../constants/buttons';
+
+const MIN_TAB_WIDTH_PERCENT = 30;
 
 interface CategoryTabsProps {
   selectedCategory: ButtonCategory;
@@ -17,6 +19,7 @@ export function CategoryTabs({
   onSelect,
 }: CategoryTabsProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="tablist" style={styles.tabs}>
       {BUTTON_CATEGORIES.map(category => (
@@ -28,7 +31,10 @@ export function CategoryTabs({
           variant={category === selectedCategory ? 'primary' : 'neutral'}
           isCompact
           onPress={() => onSelect(category)}
-          style={styles.tab}
+          style={[
+            styles.tab,
+            { flexBasis: `${MIN_TAB_WIDTH_PERCENT * fontScale}%` },
+          ]}
         />
       ))}
     </View>
@@ -45,5 +51,5 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: 14,
   },
-  tab: { flexGrow: 1, minWidth: '28%', borderRadius: 12 },
+  tab: { flexGrow: 1, paddingHorizontal: 8, borderRadius: 12 },
 });

@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { useSpring } from '../../hooks/useSpring';
@@ -15,9 +9,9 @@ interface ReorderableRowProps {
   name: string;
   index: number;
   rowCount: number;
-  /** `lifted` is the row under the finger; `yielding` is any other row meanwhile. */
-  dragState: 'idle' | 'lifted' | 'yielding';
-  /** The translation that makes room for the lifted row. */
+  /** True for the row under the finger. */
+  isLifted: boolean;
+  /** The translation that makes room for the lifted row; 0 for that row itself. */
   shift: number;
   onHeightChange: (height: number) => void;
   /** Returns the translation to draw, which keeps the row inside the list. */
@@ -28,7 +22,7 @@ interface ReorderableRowProps {
 }
 
 export function ReorderableRow({
-  dragState,
+  isLifted,
   shift,
   onHeightChange,
   onDrag,
@@ -39,27 +33,13 @@ export function ReorderableRow({
   const startSpring = useSpring();
   const [offset] = useState(() => new Animated.Value(0));
 
-  useEffect(() => {
-    if (dragState === 'yielding') {
-      startSpring(offset, shift);
-    }
-  }, [dragState, offset, shift, startSpring]);
-
-  // A drop changes the order, so the translation must end in the same commit.
-  useLayoutEffect(() => {
-    if (dragState === 'idle') {
-      offset.setValue(0);
-    }
-  }, [dragState, offset]);
+  useEffect(() => startSpring(offset, shift), [offset, shift, startSpring]);
 
   return (
     <Animated.View
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
       style={[
-        dragState === 'lifted' && [
-          styles.lifted,
-          { backgroundColor: colors.surfaceVariant },
-        ],
+        isLifted && [styles.lifted, { backgroundColor: colors.surfaceVariant }],
         { transform: [{ translateY: offset }] },
       ]}
     >

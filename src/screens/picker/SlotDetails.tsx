@@ -44,7 +44,10 @@ export const SlotDetails = memo(function SlotDetailsView({
       </View>
       <View style={styles.text}>
         <View style={styles.title}>
-          <AppText color={isUnsupported ? 'onSurfaceVariant' : 'onSurface'}>
+          <AppText
+            color={isUnsupported ? 'onSurfaceVariant' : 'onSurface'}
+            style={styles.label}
+          >
             {t(`buttons.labels.${slot.type}`)}
           </AppText>
           {state === 'needsPermission' && (
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
+  label: { flexShrink: 1 },
   // Keeps a right-to-left name beside its icon.
   detail: { textAlign: 'left' },
 });

@@ -23,6 +23,9 @@ export function SlotList(slotActions: SlotActions): ReactElement {
   const getState = useButtonStates();
   const heightsById = useRef(new Map<string, number>());
   const [drag, setDrag] = useState<Drag | null>(null);
+  // A drop remounts the rows, so the new order and the end of every
+  // natively driven translation reach the screen in one commit.
+  const [dropCount, setDropCount] = useState(0);
 
   const listHeights = (): number[] =>
     slots.map(({ id }) => heightsById.current.get(id) ?? ROW_HEIGHT);
@@ -39,6 +42,7 @@ export function SlotList(slotActions: SlotActions): ReactElement {
   const dropRow = (fromIndex: number, translationY: number): void => {
     const { toIndex } = resolveDrag(listHeights(), fromIndex, translationY);
     setDrag(null);
+    setDropCount(count => count + 1);
     setSlots(moveItem(slots, fromIndex, toIndex));
   };
 
@@ -53,7 +57,7 @@ export function SlotList(slotActions: SlotActions): ReactElement {
   }
   return (
     <Card>
-      <View style={styles.list}>
+      <View key={dropCount} style={styles.list}>
         {slots.map((slot, index) => {
           const name = [
             t(`buttons.labels.${slot.type}`),
@@ -61,14 +65,13 @@ export function SlotList(slotActions: SlotActions): ReactElement {
           ]
             .filter(Boolean)
             .join(', ');
-          const activeState = index === drag?.fromIndex ? 'lifted' : 'yielding';
           return (
             <ReorderableRow
               key={slot.id}
               name={name}
               index={index}
               rowCount={slots.length}
-              dragState={drag ? activeState : 'idle'}
+              isLifted={index === drag?.fromIndex}
               shift={
                 drag
                   ? drag.rowHeight *
