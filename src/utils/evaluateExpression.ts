@@ -1,4 +1,3 @@
-import { MAX_QUERY_LENGTH } from '../constants/limits';
 import {
   addFractions,
   createFraction,
@@ -11,6 +10,8 @@ import {
 import { parseNumberLiteral, usesDecimalComma } from './parseNumberLiteral';
 import { tokenizeExpression } from './tokenizeExpression';
 
+/** Exact arithmetic takes time quadratic in the length. */
+const MAX_EXPRESSION_LENGTH = 1000;
 const MAX_NESTING_DEPTH = 100;
 const ONE = createFraction('1');
 const ONE_PERCENT = createFraction('0.01');
@@ -117,7 +118,7 @@ function parseSum(parser: Parser, depth: number): Fraction {
 
 /** Like `evaluateExpression`, but names the cause of an error. */
 export function getEvaluation(text: string): Evaluation {
-  if (text.length > MAX_QUERY_LENGTH) {
+  if (text.length > MAX_EXPRESSION_LENGTH) {
     return { result: null, error: 'tooLong' };
   }
   const tokens = tokenizeExpression(text);

@@ -6,7 +6,6 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -14,6 +13,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import type { Recording } from '../../services/recorder';
 import { SCREEN_MARGIN } from '../../theme/theme';
+import { LoadFailure } from '../tools/LoadFailure';
 import { ToolScreen } from '../tools/ToolScreen';
 import { formatRecordingName } from './formatRecordingName';
 import { RecordingRow } from './RecordingRow';
@@ -55,16 +55,7 @@ export function RecorderScreen({ onClose }: RecorderScreenProps): ReactElement {
 
   const renderList = (): ReactElement => {
     if (hasFailed) {
-      return (
-        <EmptyState
-          icon="circle-alert"
-          tone="error"
-          title={t('recorder.loadFailed.title')}
-          message={t('recorder.loadFailed.message')}
-        >
-          <Button label={t('common.retry')} onPress={reloadRecordings} />
-        </EmptyState>
-      );
+      return <LoadFailure tool="recorder" onRetry={reloadRecordings} />;
     }
     if (!recordings) {
       return <LoadingIndicator />;

@@ -54,7 +54,8 @@ export function EntryDisplay({ entry }: EntryDisplayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  display: { flexDirection: 'row', justifyContent: 'center' },
+  // Minutes come first in a right-to-left locale too.
+  display: { direction: 'ltr', flexDirection: 'row', justifyContent: 'center' },
   field: { alignItems: 'center' },
   unit: { marginTop: -8 },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { LoadFailure } from '../tools/LoadFailure';
 import { ToolScreen } from '../tools/ToolScreen';
 import { PermissionOffer } from './PermissionOffer';
 import { TimerControls } from './TimerControls';
@@ -22,14 +21,7 @@ export function TimerScreen({ onClose }: TimerScreenProps): ReactElement {
     return (
       <ToolScreen title={t('timer.title')} onClose={onClose}>
         {hasReadFailed ? (
-          <EmptyState
-            icon="timer-off"
-            tone="error"
-            title={t('timer.loadFailed.title')}
-            message={t('timer.loadFailed.message')}
-          >
-            <Button label={t('common.retry')} onPress={readState} />
-          </EmptyState>
+          <LoadFailure tool="timer" onRetry={readState} />
         ) : (
           <LoadingIndicator />
         )}

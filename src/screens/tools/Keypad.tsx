@@ -4,25 +4,25 @@ import { MIN_TOUCH_SIZE } from '../../theme/theme';
 import { KeypadKey, type KeypadKeyProps } from './KeypadKey';
 import { useIsLandscape } from './useIsLandscape';
 
-const MAX_ROW_HEIGHT = 88;
-/** A row's height as a fraction of the window's. */
-const PORTRAIT_ROW_FRACTION = 0.082;
-const LANDSCAPE_ROW_FRACTION = 0.14;
+const MAX_ROW_HEIGHT = 112;
+/** A row's height in portrait, as a fraction of the window's. */
+const ROW_HEIGHT_FRACTION = 0.082;
 
 interface KeypadProps {
   rows: KeypadKeyProps[][];
 }
 
+/** In landscape it fills its column. */
 export function Keypad({ rows }: KeypadProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
-  const rowFraction = useIsLandscape()
-    ? LANDSCAPE_ROW_FRACTION
-    : PORTRAIT_ROW_FRACTION;
-  const height = Math.min(MAX_ROW_HEIGHT, windowHeight * rowFraction);
+  const isLandscape = useIsLandscape();
+  const rowSize = isLandscape
+    ? styles.fill
+    : { height: windowHeight * ROW_HEIGHT_FRACTION };
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, isLandscape && styles.fill]}>
       {rows.map(keys => (
-        <View key={keys[0].label} style={[styles.row, { height }]}>
+        <View key={keys[0].label} style={[styles.row, rowSize]}>
           {keys.map(keyProps => (
             <KeypadKey key={keyProps.label} {...keyProps} />
           ))}
@@ -33,6 +33,13 @@ export function Keypad({ rows }: KeypadProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: 8 },
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 8 },
+  // Digits keep their order in a right-to-left locale.
+  keypad: { direction: 'ltr', justifyContent: 'flex-end', gap: 8 },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: MAX_ROW_HEIGHT,
+    flexDirection: 'row',
+    gap: 8,
+  },
+  fill: { flex: 1 },
 });
