@@ -79,7 +79,7 @@ function createColorBar(colorHex, cornerRadius) {
 
 const MEDIA_BARS = [
   { ...LUMEN, size: '5x2', keys: MEDIA_KEYS, showNowPlaying: true },
-  { size: '5x1', keys: MEDIA_KEYS.slice(2), showNowPlaying: true },
+  { size: '4x1', keys: MEDIA_KEYS.slice(2), showNowPlaying: true },
   { size: '4x2', keys: MEDIA_KEYS, showNowPlaying: true, showRecentApps: true },
 ];
 

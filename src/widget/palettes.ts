@@ -25,7 +25,10 @@ export const NEUTRAL_PALETTES: Record<ColorScheme, WidgetPalette> = {
   },
 };
 
-/** Names of the `android.R.color` entries that follow the wallpaper from API 31. */
+/**
+ * Names of the `android.R.color` entries that follow the wallpaper from API 31.
+ * @public Read by `npm run generate`.
+ */
 export const WALLPAPER_COLOR_NAMES: Record<ColorScheme, WidgetPalette> = {
   light: {
     background: 'system_accent2_100',

@@ -14,15 +14,13 @@ const { statements } = ts.createSourceFile(
 );
 
 // [name, [{ name, type }]] for each interface.
-const INTERFACES = statements
-  .filter(ts.isInterfaceDeclaration)
-  .map(node => [
-    node.name.text,
-    node.members.map(member => ({
-      name: member.name.getText(),
-      type: member.type.getText(),
-    })),
-  ]);
+const INTERFACES = statements.filter(ts.isInterfaceDeclaration).map(node => [
+  node.name.text,
+  node.members.map(member => ({
+    name: member.name.getText(),
+    type: member.type.getText(),
+  })),
+]);
 // [name, [literal]] for each union of strings.
 const UNIONS = statements
   .filter(ts.isTypeAliasDeclaration)

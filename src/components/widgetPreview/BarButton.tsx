@@ -24,7 +24,8 @@ export function BarButton({ row, slot }: BarButtonProps): ReactElement {
       : activeButtons.includes(slot.key);
   const isHighlighted = isActive && !slot.activeIcon;
   const app =
-    slot.key === 'launchApp' && slot.param && state.appsById.get(slot.param);
+    slot.key === 'launchApp' &&
+    state.installedApps.find(({ id }) => id === slot.param);
   const status =
     buttonState === 'ready'
       ? isActive && snapshot.labels.active

@@ -21,12 +21,18 @@ export function BarField({ hint, hasContainer }: BarFieldProps): ReactElement {
   // "Tap to allow" is its own target, and the badge still opens Search.
   const asksPermission = showsTitle && nowPlaying.needsPermission;
 
-  const hintText = hint !== 'none' && (
+  const colorStyle = { color: palette.secondaryContent };
+  const hintText = showsTitle ? (
     <Text
-      numberOfLines={1}
-      style={[styles.hint, { color: palette.secondaryContent }]}
+      allowFontScaling={false}
+      numberOfLines={2}
+      style={[styles.hint, styles.titleHint, colorStyle]}
     >
-      {showsTitle ? nowPlaying.title : labels.hint}
+      {nowPlaying.title}
+    </Text>
+  ) : (
+    <Text numberOfLines={1} style={[styles.hint, colorStyle]}>
+      {labels.hint}
     </Text>
   );
 
@@ -47,7 +53,7 @@ export function BarField({ hint, hasContainer }: BarFieldProps): ReactElement {
             {badge.letter}
           </Text>
         </View>
-        {!asksPermission && hintText}
+        {hint !== 'none' && !asksPermission && hintText}
       </BarTarget>
       {asksPermission && (
         <BarTarget
@@ -86,4 +92,5 @@ const styles = StyleSheet.create({
     fontSize: HINT_TEXT_SIZE,
     textAlign: 'left',
   },
+  titleHint: { fontSize: METRICS.titleTextSize },
 });

@@ -17,7 +17,7 @@ export function BarRecentApps({
 }: BarRecentAppsProps): ReactElement {
   const { snapshot, palette, state, onAppPress } = useBar();
   const apps = state.recentAppIds
-    .flatMap(appId => state.appsById.get(appId) ?? [])
+    .flatMap(appId => state.installedApps.filter(({ id }) => id === appId))
     .slice(0, maxAppCount);
 
   if (apps.length === 0) {

@@ -11,7 +11,7 @@ import { reportError } from '../../utils/telemetry';
 import type { ButtonEnvironment } from '../../widget/buttonState';
 
 interface PhoneState extends WidgetLiveState {
-  appsById: Map<string, InstalledApp>;
+  installedApps: InstalledApp[];
 }
 
 export type PreviewState = PhoneState & ButtonEnvironment;
@@ -31,8 +31,17 @@ function createPhoneStateStore(services: Services): PhoneStateStore {
     nowPlaying: null,
     recentAppIds: [],
     wallpaperPalettes: null,
-    appsById: new Map(),
+    installedApps: [],
   };
+
+  /** Most redraws change nothing, and must not render every preview again. */
+  function mergeState(values: Partial<PhoneState>): void {
+    const nextState = { ...state, ...values };
+    if (JSON.stringify(nextState) !== JSON.stringify(state)) {
+      state = nextState;
+      changes.emit();
+    }
+  }
 
   /** Merges the result of `read` into the state, now and on each change. */
   function watchSource(
@@ -40,20 +49,13 @@ function createPhoneStateStore(services: Services): PhoneStateStore {
     onChange: (listener: () => void) => Unsubscribe,
   ): Unsubscribe {
     const refreshState = (): Promise<void> =>
-      read().then(
-        values => {
-          state = { ...state, ...values };
-          changes.emit();
-        },
-        error => reportError(services, error),
-      );
+      read().then(mergeState, error => reportError(services, error));
     refreshState();
     return onChange(refreshState);
   }
 
   async function readApps(): Promise<Partial<PhoneState>> {
-    const installedApps = await apps.listApps();
-    return { appsById: new Map(installedApps.map(app => [app.id, app])) };
+    return { installedApps: await apps.listApps() };
   }
 
   return {

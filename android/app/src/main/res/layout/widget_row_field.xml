@@ -34,6 +34,13 @@
             android:id="@+id/widget_hint"
             style="@style/WidgetHint"
             android:layout_marginStart="@dimen/widget_leading_width" />
+
+        <TextView
+            android:id="@+id/widget_title_hint"
+            style="@style/WidgetHint"
+            android:layout_marginStart="@dimen/widget_leading_width"
+            android:maxLines="2"
+            android:textSize="@dimen/widget_title_text_size" />
     </FrameLayout>
 
     <LinearLayout
