@@ -1,13 +1,9 @@
 import NativePerchPrivateBrowsing from '../../specs/NativePerchPrivateBrowsing';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { PrivateBrowsingService } from '../privateBrowsing';
 
-let lastOperation: Promise<void> = Promise.resolve();
-
-/** Runs operations in call order, so that a late clean-up cannot wipe the next session. */
-function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
-}
+/** Operations run in call order, so that a late clean-up cannot wipe the next session. */
+const enqueueOperation = createSerialQueue();
 
 export const androidPrivateBrowsing: PrivateBrowsingService = {
   beginSession: () =>
