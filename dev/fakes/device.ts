@@ -3,6 +3,7 @@ import type { FakePhone } from './phone';
 
 export interface FakeDevice extends DeviceService {
   clipboardText: string;
+  isNavigationBarDark: boolean;
   /** Returns whether a listener consumed the press. */
   pressBack(): boolean;
 }
@@ -13,6 +14,7 @@ export function createFakeDevice(phone: FakePhone): FakeDevice {
     apiLevel: phone.apiLevel,
     hasRestrictedSettings: phone.isSideloaded && phone.apiLevel >= 33,
     clipboardText: '',
+    isNavigationBarDark: false,
     watchConnectivity(listener) {
       listener(phone.isOnline);
       return phone.connectivityChanges.subscribe(listener);
@@ -27,6 +29,9 @@ export function createFakeDevice(phone: FakePhone): FakeDevice {
     pressBack: () => backListeners.some(listener => listener()),
     copyText(text) {
       device.clipboardText = text;
+    },
+    setNavigationBarDark(isDark) {
+      device.isNavigationBarDark = isDark;
     },
   };
   return device;

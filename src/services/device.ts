@@ -11,4 +11,6 @@ export interface DeviceService {
   /** The listener added last runs first, and returns true to consume the press. */
   onBackPress(listener: () => boolean): Unsubscribe;
   copyText(text: string): void;
+  /** Themes the navigation bar of the activity that resumed last. */
+  setNavigationBarDark(isDark: boolean): void;
 }

@@ -43,7 +43,10 @@ Object.assign(NativeModules, {
     onAppsChange: createNativeEvent(),
   },
   PerchContacts: { onContactsChange: createNativeEvent() },
-  PerchDevice: { hasRestrictedSettings: () => false },
+  PerchDevice: {
+    hasRestrictedSettings: () => false,
+    setNavigationBarDark: jest.fn(),
+  },
   PerchIntents: { filterResolvableActions: async actions => actions },
   PerchPermissions: { listGranted: async () => [] },
   PerchPrivateBrowsing: {},

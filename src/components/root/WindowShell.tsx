@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/useRuntime';
 import type { ThemeMode } from '../../types/settings';
 import { reportError } from '../../utils/telemetry';
 import { BackActionHost } from './BackActionHost';
+import { NavigationBarStyle } from './NavigationBarStyle';
 import { RecoveryScreen } from './RecoveryScreen';
 import { SheetHost } from './SheetHost';
 import { ThemeHost } from './ThemeHost';
@@ -28,6 +29,7 @@ export function WindowShell({
   const services = useServices();
   return (
     <ThemeHost themeMode={themeMode}>
+      {isResumed && <NavigationBarStyle />}
       <BackActionHost isEnabled={isResumed} onUnhandledBack={onUnhandledBack}>
         <ErrorBoundary
           FallbackComponent={RecoveryScreen}

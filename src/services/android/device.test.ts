@@ -1,10 +1,12 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, DeviceEventEmitter } from 'react-native';
+import NativePerchDevice from '../../specs/NativePerchDevice';
 import { androidDevice } from './device';
 
 jest.mock('../../specs/NativePerchDevice', () => ({
   hasRestrictedSettings: () => true,
+  setNavigationBarDark: jest.fn(),
 }));
 jest.mock('@react-native-clipboard/clipboard', () => ({
   setString: jest.fn(),
@@ -68,4 +70,10 @@ test('copies text to the clipboard', () => {
 
 test('reads the install restriction from Kotlin', () => {
   expect(androidDevice.hasRestrictedSettings).toBe(true);
+});
+
+test("passes the navigation bar's theme to Kotlin", () => {
+  androidDevice.setNavigationBarDark(true);
+
+  expect(NativePerchDevice.setNavigationBarDark).toHaveBeenCalledWith(true);
 });

@@ -25,4 +25,6 @@ export const androidDevice: DeviceService = {
   onBackPress: listener =>
     toUnsubscribe(BackHandler.addEventListener('hardwareBackPress', listener)),
   copyText: text => Clipboard.setString(text),
+  setNavigationBarDark: isDark =>
+    NativePerchDevice.setNavigationBarDark(isDark),
 };
