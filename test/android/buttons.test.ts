@@ -107,6 +107,12 @@ test.each(findHandlerKeys(/^Search\(/))('%s opens its own route', key => {
   ]);
 });
 
+test('screen recording requests the permission that shows its Stop notification', () => {
+  expect(
+    kotlinCode['java/app/perch/screenrecord/ScreenRecordActivity.kt'],
+  ).toContain('Manifest.permission.POST_NOTIFICATIONS');
+});
+
 test('the accessibility service asks for no event and no capability', () => {
   const { attributes } = parseXml(
     project.files['res/xml/system_action_service.xml'],
