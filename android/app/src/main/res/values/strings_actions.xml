@@ -15,7 +15,7 @@
     <string name="actions_ring_mode_unchanged">The ring mode didn’t change. Is Do Not Disturb on?</string>
     <string name="actions_do_not_disturb_on">Do Not Disturb is on</string>
     <string name="actions_do_not_disturb_off">Do Not Disturb is off</string>
-    <string name="actions_do_not_disturb_external">Perch didn’t start this Do Not Disturb. End it in quick settings.</string>
+    <string name="actions_do_not_disturb_external">Do Not Disturb is still on. End it in quick settings.</string>
     <plurals name="actions_screen_timeout_seconds">
         <item quantity="one">Screen timeout: %d second</item>
         <item quantity="other">Screen timeout: %d seconds</item>
