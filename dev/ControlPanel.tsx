@@ -3,13 +3,13 @@ import { PERMISSION_IDS } from '../src/types/permission';
 import type { FakeServices } from './fakes/createFakeServices';
 
 const API_LEVELS = [24, 28, 29, 31, 34, 36];
+const parameters = new URLSearchParams(location.search);
 
 interface ControlPanelProps {
   phoneWindow: Window & { perch?: { services: FakeServices } };
 }
 
 function reloadWithParameter(name: string, value: string | null): void {
-  const parameters = new URLSearchParams(location.search);
   if (value === null) {
     parameters.delete(name);
   } else {
@@ -46,12 +46,22 @@ export function ControlPanel({ phoneWindow }: ControlPanelProps): ReactElement {
       <label>
         <input
           type="checkbox"
-          checked={new URLSearchParams(location.search).has('fresh')}
+          checked={parameters.has('fresh')}
           onChange={({ target }) =>
             reloadWithParameter('fresh', target.checked ? '' : null)
           }
         />{' '}
         Fresh install
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          checked={parameters.has('fontScale')}
+          onChange={({ target }) =>
+            reloadWithParameter('fontScale', target.checked ? '2' : null)
+          }
+        />{' '}
+        200% text
       </label>
       <label>
         API level{' '}

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: 12,
-    paddingVertical: 20,
+    paddingTop: 20,
+    paddingBottom: 32,
   },
 });

@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { createRuntime } from '../src/runtime';
 import { waitUntilLoaded } from '../src/store/waitUntilLoaded';
+import { emulateFontScale } from './emulateFontScale';
 import { createFakeServices } from './fakes/createFakeServices';
 import { PhoneScreen } from './PhoneScreen';
 import { parsePreviewOptions } from './previewOptions';
@@ -9,6 +10,9 @@ import { seedWidgets } from './sample/widgets';
 
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
+  if (options.fontScale !== 1) {
+    emulateFontScale(options.fontScale);
+  }
   const services = createFakeServices(options);
   const runtime = createRuntime(services);
   await waitUntilLoaded(runtime.store);

@@ -26,6 +26,8 @@
 body {
   margin: 0;
   overflow: hidden;
+  /* Visible only in the keyboard's area. */
+  background: #7b817d;
 }
 
 input:focus,
@@ -35,7 +37,41 @@ textarea:focus {
 
 .activity {
   position: fixed;
-  inset: 0;
+  inset: 0 0 var(--keyboard-height, 0);
   display: flex;
   flex-direction: column;
+}
+
+/* react-native-safe-area-context reads the insets from this element's padding. */
+body > [style*='safe-area-inset'] {
+  padding: 28px 0 24px !important;
+
+  /* A phone in landscape has its camera cutout at the side. */
+  @media (max-height: 480px) and (orientation: landscape) {
+    padding-left: 32px !important;
+  }
+}
+
+/* The status bar's clock and the gesture bar. */
+body::before,
+body::after {
+  position: fixed;
+  z-index: 1;
+  pointer-events: none;
+  mix-blend-mode: difference;
+}
+
+body::before {
+  content: '9:41' / '';
+  inset: 0 auto auto 28px;
+  color: white;
+  font: 13px/28px Inter-SemiBold;
+}
+
+body::after {
+  content: '';
+  inset: auto calc(50% - 54px) 10px;
+  height: 4px;
+  border-radius: 2px;
+  background: white;
 }

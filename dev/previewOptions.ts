@@ -6,9 +6,10 @@ export interface PreviewOptions extends PhoneOptions {
   /** The launcher, the main app, or a route of the search window. */
   start: 'launcher' | 'app' | LaunchRoute;
   isFreshInstall: boolean;
+  fontScale: number;
 }
 
-/** Reads `?start=app&fresh&offline&sideloaded&api=29&deny=contacts,allFiles`. */
+/** Reads `?start=app&fresh&offline&sideloaded&api=29&fontScale=2&deny=contacts,allFiles`. */
 export function parsePreviewOptions(queryString: string): PreviewOptions {
   const parameters = new URLSearchParams(queryString);
   const isFreshInstall = parameters.has('fresh');
@@ -17,6 +18,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
   return {
     start: (parameters.get('start') ?? 'launcher') as PreviewOptions['start'],
     isFreshInstall,
+    fontScale: Number(parameters.get('fontScale') ?? 1),
     apiLevel: Number(parameters.get('api') ?? 36),
     isOnline: !parameters.has('offline'),
     isSideloaded: parameters.has('sideloaded'),

@@ -1,19 +1,28 @@
 // Captures every scene of scripts/screenshots/<area>.mjs into screenshots/.
 // Usage: npm run screenshots -- [--area search] [--scene name] [--size small] [--theme dark]
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { startPreview } from '../test/browser/preview.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 300;
+const MAX_PAGE_COUNT = Math.min(4, availableParallelism());
 
 // `columnCount` and `rowCount` lay out one contact sheet.
 const SIZES = {
   small: { width: 360, height: 640, columnCount: 5, rowCount: 2 },
-  phone: { width: 412, height: 915, columnCount: 4, rowCount: 1 },
-  landscape: { width: 915, height: 412, columnCount: 2, rowCount: 3 },
-  tablet: { width: 1280, height: 800, columnCount: 2, rowCount: 2 },
+  phone: { width: 412, height: 915, columnCount: 5, rowCount: 1 },
+  landscape: { width: 915, height: 412, columnCount: 2, rowCount: 4 },
+  tablet: { width: 1280, height: 800, columnCount: 2, rowCount: 3 },
+  'large-text': {
+    width: 360,
+    height: 640,
+    fontScale: 2,
+    columnCount: 5,
+    rowCount: 2,
+  },
 };
 
 const listOption = { type: 'string', multiple: true };
@@ -26,8 +35,10 @@ const { values: filters } = parseArgs({
   },
 });
 
-async function captureScene(preview, scene, { width, height }, theme) {
-  const page = await preview.openPage(scene.query, {
+async function captureScene(preview, scene, size, theme) {
+  const { width, height, fontScale = 1 } = size;
+  const query = `${scene.query ?? ''}&fontScale=${fontScale}`;
+  const page = await preview.openPage(query, {
     viewport: { width, height },
     colorScheme: theme,
     deviceScaleFactor: 1.5,
@@ -60,22 +71,43 @@ async function writeContactSheets(preview, captures, size, pathPrefix) {
   await page.close();
 }
 
+function runInParallel(items, processItem) {
+  const sharedIterator = items.values();
+  return Promise.all(
+    Array.from({ length: MAX_PAGE_COUNT }, async () => {
+      for (const item of sharedIterator) {
+        await processItem(item);
+      }
+    }),
+  );
+}
+
 async function captureArea(preview, area, sizeName) {
   const { scenes } = await import(`./screenshots/${area}.mjs`);
   const directory = path.join(OUTPUT_DIRECTORY, area, sizeName);
   await mkdir(directory, { recursive: true });
 
-  const captures = [];
-  for (const scene of scenes.filter(
-    ({ name }) => filters.scene?.includes(name) ?? true,
-  )) {
-    for (const theme of filters.theme ?? ['dark', 'light']) {
-      const name = `${scene.name}-${theme}`;
-      const image = await captureScene(preview, scene, SIZES[sizeName], theme);
-      await writeFile(path.join(directory, `${name}.png`), image);
-      captures.push({ name, image });
-    }
-  }
+  const captures = scenes
+    .filter(({ name }) => filters.scene?.includes(name) ?? true)
+    .flatMap(scene =>
+      (filters.theme ?? ['dark', 'light']).map(theme => ({
+        name: `${scene.name}-${theme}`,
+        scene,
+        theme,
+      })),
+    );
+  await runInParallel(captures, async capture => {
+    const { name, scene, theme } = capture;
+    capture.image = await captureScene(
+      preview,
+      scene,
+      SIZES[sizeName],
+      theme,
+    ).catch(cause => {
+      throw new Error(`Scene ${area}/${sizeName}/${name} failed`, { cause });
+    });
+    await writeFile(path.join(directory, `${name}.png`), capture.image);
+  });
   await writeContactSheets(preview, captures, SIZES[sizeName], directory);
   console.log(
     `${captures.length} screenshots in ${directory}/; contact sheets in ${directory}-*.png`,

@@ -20,7 +20,7 @@ function createScene(name, { switches = '', browser = {}, linkName } = {}) {
 export const scenes = [
   createScene('loading', { browser: { finalProgress: 0.6 } }),
   createScene('unencrypted', { linkName: 'What worked' }),
-  createScene('appLink', { linkName: 'shop app' }),
+  createScene('app-link', { linkName: 'shop app' }),
   createScene('offline', { switches: 'offline' }),
   createScene('insecure', { browser: { failureKind: 'insecure' } }),
 ];

@@ -42,14 +42,14 @@ export const scenes = [
         .evaluate(row => row.scrollIntoView({ block: 'center' })),
     'fresh',
   ),
-  createScene('widgetEngines', async page => {
+  createScene('widget-engines', async page => {
     await pressButton(page, 'Default engine');
     await page.getByRole('radio', { name: 'Qwant' }).click();
   }),
   createScene('prefixes', page => pressButton(page, 'Engine prefixes')),
-  createScene('prefixForm', page => typePrefix(page, 'start')),
-  createScene('prefixDuplicate', page => typePrefix(page, '!DDG ')),
-  createScene('hiddenApps', async page => {
+  createScene('prefix-form', page => typePrefix(page, 'start')),
+  createScene('prefix-duplicate', page => typePrefix(page, '!DDG ')),
+  createScene('hidden-apps', async page => {
     const apps = await page.evaluate(() =>
       window.perch.services.apps.listApps(),
     );
@@ -61,11 +61,11 @@ export const scenes = [
     }
     await pressButton(page, 'Hidden apps');
   }),
-  createScene('hiddenAppsEmpty', page => pressButton(page, 'Hidden apps')),
+  createScene('hidden-apps-empty', page => pressButton(page, 'Hidden apps')),
   createScene('assistant', page => pressButton(page, 'Use Perch as assistant')),
   createScene('privacy', page => pressButton(page, 'Privacy')),
-  createScene('clearHistory', page => pressButton(page, 'Clear history')),
-  createScene('writeFailed', async page => {
+  createScene('clear-history', page => pressButton(page, 'Clear history')),
+  createScene('write-failed', async page => {
     await page.evaluate(() => {
       window.perch.services.storage.failsWrites = true;
     });
@@ -73,10 +73,10 @@ export const scenes = [
       historyEnabled: false,
     });
   }),
-  createScene('readFailed', page =>
+  createScene('read-failed', page =>
     dispatchAction(page, 'persistence/loadFailed'),
   ),
-  createScene('newerVersion', page =>
+  createScene('newer-version', page =>
     dispatchAction(page, 'persistence/newerVersionFound'),
   ),
   createScene('corrupt', page =>

@@ -7,6 +7,7 @@ import { build, preview } from 'vite';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const ACTION_TIMEOUT_MS = 15_000;
+const KEYBOARD_HEIGHT = '42vh';
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -67,4 +68,15 @@ export async function startPreview() {
 /** What the app has asked other apps to open, oldest first. */
 export function getOpenedTargets(page) {
   return page.evaluate(() => window.perch.services.phone.openedTargets);
+}
+
+/** Shrinks the activity but not the window, and reveals the focused field, as Android does. */
+export function showKeyboard(page) {
+  return page.evaluate(async height => {
+    document.body.style.setProperty('--keyboard-height', height);
+    await new Promise(resolve =>
+      requestAnimationFrame(() => requestAnimationFrame(resolve)),
+    );
+    document.activeElement.scrollIntoView({ block: 'nearest' });
+  }, KEYBOARD_HEIGHT);
 }
