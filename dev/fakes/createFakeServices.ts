@@ -14,7 +14,7 @@ import { createFakeRecorder, type FakeRecorder } from './recorder';
 import { createFakeSearchWindow, type FakeSearchWindow } from './searchWindow';
 import { createFakeStorage, type FakeStorage } from './storage';
 import { createFakeSuggestServer, type FakeSuggestServer } from './suggestions';
-import { createFakeTimer, type FakeTimer } from './timer';
+import { createFakeTimer } from './timer';
 import { FakeBottomFade, FakeGradient } from './views';
 import { createFakeWidgets, type FakeWidgets } from './widgets';
 
@@ -31,7 +31,6 @@ export interface FakeServices extends Services {
   recorder: FakeRecorder;
   searchWindow: FakeSearchWindow;
   storage: FakeStorage;
-  timer: FakeTimer;
   widgets: FakeWidgets;
 }
 
@@ -54,7 +53,7 @@ export function createFakeServices(options: PhoneOptions = {}): FakeServices {
     recorder: createFakeRecorder(phone),
     searchWindow: createFakeSearchWindow(phone),
     storage: createFakeStorage(),
-    timer: createFakeTimer(phone),
+    timer: createFakeTimer(),
     widgets: createFakeWidgets(phone),
     createSuggestProvider: suggestServer.createProvider,
     views: {

@@ -3,11 +3,8 @@ import type {
   TimerService,
   TimerState,
 } from '../../src/services/timer';
-import type { FakePhone } from './phone';
 
-export type FakeTimer = TimerService;
-
-export function createFakeTimer(_phone: FakePhone): FakeTimer {
+export function createFakeTimer(): TimerService {
   let state: TimerState = { phase: 'idle', durationMs: 0, remainingMs: 0 };
   let savedAtMs = 0;
 
