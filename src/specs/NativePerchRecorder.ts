@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   stopMicrophoneService(): Promise<void>;
   /** The notification's Stop action was tapped, or Android refused the service. */
   readonly onStopRequest: CodegenTypes.EventEmitter<void>;
+  /** Unlike `freeSpace` of react-native-fs, this excludes the blocks reserved for the system. */
+  getAvailableByteCount(): Promise<number>;
   /** The duration in milliseconds of the complete frames in an ADTS file. */
   measureAudioDuration(path: string): Promise<number>;
   listScreenRecordings(): Promise<ScreenRecording[]>;

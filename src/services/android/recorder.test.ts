@@ -13,6 +13,7 @@ function startProcess() {
     startMicrophoneService: jest.fn(),
     stopMicrophoneService: jest.fn(),
     onStopRequest: jest.fn(() => ({ remove: jest.fn() })),
+    getAvailableByteCount: jest.fn(async () => 1e10),
     measureAudioDuration: jest.fn(async file => fs.statSync(file).size),
     listScreenRecordings: jest.fn(async () => []),
     shareScreenRecording: jest.fn(),
@@ -33,10 +34,13 @@ function startProcess() {
   fileSystem = {
     DocumentDirectoryPath: path.join(rootDirectory, 'files'),
     CachesDirectoryPath: path.join(rootDirectory, 'cache'),
-    getFSInfo: jest.fn(async () => ({ freeSpace: 1e10 })),
     mkdir: directory => fs.promises.mkdir(directory, { recursive: true }),
     exists: async file => fs.existsSync(file),
-    readdir: fs.promises.readdir,
+    readDir: async directory =>
+      fs.readdirSync(directory).map(name => {
+        const filePath = path.join(directory, name);
+        return { name, path: filePath, size: fs.statSync(filePath).size };
+      }),
     moveFile: fs.promises.rename,
     copyFile: fs.promises.copyFile,
     unlink: fs.promises.unlink,
@@ -122,12 +126,19 @@ test('measures each file once', async () => {
   expect(native.measureAudioDuration).toHaveBeenCalledTimes(1);
 });
 
-test('removes a file without audio', async () => {
+test('removes an empty file', async () => {
   sound.startRecorder.mockImplementation(async file =>
     fs.writeFileSync(file, ''),
   );
   expect(await createRecording()).toBeUndefined();
   expect(listFileNames('files/recordings')).toEqual([]);
+});
+
+test('keeps a file whose duration cannot be measured', async () => {
+  native.measureAudioDuration.mockResolvedValue(0);
+  const recording = await createRecording();
+  expect(await recorder.listRecordings()).toEqual([recording]);
+  expect(listFileNames('files/recordings')).toHaveLength(1);
 });
 
 test('keeps the audio when stopRecorder throws', async () => {
@@ -151,13 +162,13 @@ test('releases the service after a failed start, and can start again', async () 
 });
 
 test('refuses to start when storage is full', async () => {
-  fileSystem.getFSInfo.mockResolvedValue({ freeSpace: 1e6 });
+  native.getAvailableByteCount.mockResolvedValue(1e6);
   expect(await recorder.startRecording()).toBe('storageFull');
   expect(sound.startRecorder).not.toHaveBeenCalled();
 });
 
 test('stops and saves before storage fills', async () => {
-  fileSystem.getFSInfo.mockResolvedValue({ freeSpace: 51e6 });
+  native.getAvailableByteCount.mockResolvedValue(51e6);
   await recorder.startRecording();
   emitProgress(90_000);
   expect(await recorder.listRecordings()).toHaveLength(1);

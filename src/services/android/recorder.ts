@@ -12,7 +12,6 @@ import { androidAudioPlayer, loadSoundLibrary } from './audioPlayer';
 import {
   createVoiceFilePath,
   deleteVoiceFile,
-  getFreeByteCount,
   listVoiceFiles,
   shareVoiceFile,
 } from './voiceFiles';
@@ -60,8 +59,9 @@ async function beginSession(): Promise<RecordingStartResult> {
   if (session) {
     return 'started';
   }
+  const availableByteCount = await NativePerchRecorder.getAvailableByteCount();
   const maxDurationMs =
-    ((await getFreeByteCount()) - RESERVED_BYTE_COUNT) / BYTES_PER_MS;
+    (availableByteCount - RESERVED_BYTE_COUNT) / BYTES_PER_MS;
   if (maxDurationMs < MIN_DURATION_MS) {
     return 'storageFull';
   }

@@ -1,3 +1,4 @@
+import type { ReadDirResItemT } from '@dr.pogodin/react-native-fs';
 import { format } from 'date-fns/format';
 import NativePerchRecorder from '../../specs/NativePerchRecorder';
 import { createId } from '../../utils/createId';
@@ -31,25 +32,26 @@ async function getShareCopyPath({ createdAt }: Recording): Promise<string> {
   return `${CachesDirectoryPath}/Perch_${timestamp}.aac`;
 }
 
-/** Measures a new or interrupted file once. Null when it holds no audio. */
-async function readVoiceFile(
-  path: string,
-  name: string,
-): Promise<Recording | null> {
+/** Measures a new or interrupted file once. Removes the empty file that a failed start leaves. */
+async function readVoiceFile({
+  path,
+  name,
+  size,
+}: ReadDirResItemT): Promise<Recording | null> {
   const nameParts = FILE_NAME.exec(name);
   if (!nameParts) {
     return null;
   }
   const { moveFile, unlink } = await loadFileSystem();
+  if (size === 0) {
+    await unlink(path);
+    return null;
+  }
   const [, createdAtMs, id, storedDurationMs] = nameParts;
   let durationMs = Number(storedDurationMs);
   let finalPath = path;
   if (!storedDurationMs) {
     durationMs = await NativePerchRecorder.measureAudioDuration(path);
-    if (durationMs === 0) {
-      await unlink(path);
-      return null;
-    }
     finalPath = path.replace(/\.aac$/, `_${durationMs}.aac`);
     await moveFile(path, finalPath);
   }
@@ -63,11 +65,6 @@ async function readVoiceFile(
   };
 }
 
-export async function getFreeByteCount(): Promise<number> {
-  const { getFSInfo } = await loadFileSystem();
-  return (await getFSInfo()).freeSpace;
-}
-
 export async function createVoiceFilePath(): Promise<string> {
   return `${await ensureDirectory()}/${Date.now()}_${createId()}.aac`;
 }
@@ -76,13 +73,10 @@ export async function createVoiceFilePath(): Promise<string> {
 export async function listVoiceFiles(
   activePath: string | undefined,
 ): Promise<Recording[]> {
-  const { readdir } = await loadFileSystem();
-  const directory = await ensureDirectory();
+  const { readDir } = await loadFileSystem();
+  const files = await readDir(await ensureDirectory());
   const recordings = await Promise.all(
-    (await readdir(directory)).map(name => {
-      const path = `${directory}/${name}`;
-      return path === activePath ? null : readVoiceFile(path, name);
-    }),
+    files.filter(({ path }) => path !== activePath).map(readVoiceFile),
   );
   return recordings.filter(recording => recording !== null);
 }
