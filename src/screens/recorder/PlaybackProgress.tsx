@@ -29,7 +29,7 @@ export function PlaybackProgress({
         {formatDuration(shownPositionMs)}
       </AppText>
       <Slider
-        aria-label={t('recorder.position')}
+        accessibilityLabel={t('recorder.position')}
         value={shownPositionMs}
         maximumValue={durationMs}
         minimumTrackTintColor={colors.primary}

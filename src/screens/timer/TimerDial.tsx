@@ -58,7 +58,7 @@ export function TimerDial({
           {remainingText}
         </Numerals>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="bodyStrong"
           color={PHASE_COLORS[phase]}
           maxFontSizeMultiplier={1.4}
