@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,6 +11,7 @@ import { formatDuration } from '../tools/formatDuration';
 import { Numerals } from '../tools/Numerals';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';
+import { useRecordingProgress } from './useRecordingProgress';
 
 type RecordError = 'storageFull' | 'record' | 'stop';
 
@@ -22,10 +23,7 @@ export function RecordPanel({ onBeforeStart }: RecordPanelProps): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useServices();
   const hasPermission = useHasPermission('microphone');
-  const progress = useSyncExternalStore(
-    recorder.onProgressChange,
-    recorder.getProgress,
-  );
+  const progress = useRecordingProgress();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [error, setError] = useState<RecordError | null>(null);
   const idleHint = t(

@@ -51,6 +51,16 @@ test('keeps recording after the screen is replaced', async () => {
   expect(screen.getByText('00:05')).toBeOnTheScreen();
 });
 
+test('keeps recording but renders no progress while the window is paused', async () => {
+  const { searchWindow } = await renderRecorder();
+  await pressButtons('Record');
+  await act(async () => searchWindow.setResumed(false));
+  await advanceTime(5000);
+  expect(screen.getByText('00:00')).toBeOnTheScreen();
+  await act(async () => searchWindow.setResumed(true));
+  expect(screen.getByText('00:05')).toBeOnTheScreen();
+});
+
 test('lists a recording that the notification stopped', async () => {
   const { recorder } = await renderRecorder();
   await pressButtons('Record');
