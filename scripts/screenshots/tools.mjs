@@ -111,6 +111,9 @@ export const scenes = [
   createScene('scanner-missing', 'qrScanner', {
     fakes: { camera: { status: 'missing' } },
   }),
+  createScene('scanner-busy', 'qrScanner', {
+    fakes: { camera: { status: 'busy' } },
+  }),
   createScene('scanner-failed', 'qrScanner', {
     fakes: { camera: { status: 'failed' } },
   }),

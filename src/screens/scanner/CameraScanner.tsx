@@ -27,7 +27,8 @@ export function CameraScanner({
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isAvailable = status === 'starting' || status === 'running';
+  // CameraX reopens a busy camera once it is free, if the view stays mounted.
+  const isAvailable = status !== 'missing' && status !== 'failed';
 
   return (
     <ToolScreen
@@ -36,6 +37,7 @@ export function CameraScanner({
       controls={
         isAvailable && (
           <ScannerControls
+            isCameraBusy={status === 'busy'}
             hasTorch={hasTorch}
             isTorchOn={isTorchOn}
             onToggleTorch={() => setIsTorchOn(!isTorchOn)}

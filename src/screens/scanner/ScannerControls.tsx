@@ -5,12 +5,14 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 
 interface ScannerControlsProps {
+  isCameraBusy: boolean;
   hasTorch: boolean;
   isTorchOn: boolean;
   onToggleTorch: () => void;
 }
 
 export function ScannerControls({
+  isCameraBusy,
   hasTorch,
   isTorchOn,
   onToggleTorch,
@@ -18,11 +20,16 @@ export function ScannerControls({
   const { t } = useTranslation();
   return (
     <View style={styles.controls}>
-      <AppText variant="bodyStrong" style={styles.text}>
-        {t('scanner.hint')}
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="bodyStrong"
+        color={isCameraBusy ? 'warning' : 'onSurface'}
+        style={styles.text}
+      >
+        {t(isCameraBusy ? 'scanner.busy.title' : 'scanner.hint')}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
-        {t('scanner.privacy')}
+        {t(isCameraBusy ? 'scanner.busy.message' : 'scanner.privacy')}
       </AppText>
       {hasTorch && (
         <IconButton

@@ -114,8 +114,14 @@ test('explains a missing camera', async () => {
   expect(screen.getByText('No camera found')).toBeOnTheScreen();
 });
 
-test.each(['busy', 'failed'])('retries a %s camera', async status => {
-  const { camera } = await renderScanner({ camera: { status } });
+test('keeps requesting a camera that another app is using', async () => {
+  const { camera } = await renderScanner({ camera: { status: 'busy' } });
+  expect(screen.getByText('The camera is in use')).toBeOnTheScreen();
+  expect(camera.isActive).toBe(true);
+});
+
+test('retries a failed camera', async () => {
+  const { camera } = await renderScanner({ camera: { status: 'failed' } });
   camera.status = 'running';
   await pressButtons('Try again');
   expect(camera.isActive).toBe(true);
