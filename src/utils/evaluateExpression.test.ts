@@ -52,6 +52,12 @@ test.each([
   ['1 000\u202F000,5+1', '1000001.5'],
   ['1’000+1', '1001'],
   ['1,00,000/4', '25000'],
+  ['1,200+350.50', '1550.5'],
+  ['2,500,000/1,000', '2500'],
+  ['1,250+2,5', '3.75'],
+  ['\u200E2+\u200B3\u202C', '5'],
+  ['٥٠٪×٨', '4'],
+  ['5\u20113⋅4', '-7'],
 ])('evaluates %j to %s', (text, expected) => {
   expect(evaluateExpression(text)).toBe(expected);
 });
@@ -62,6 +68,9 @@ test.each([
   ['1/(1/0)', 'divisionByZero'],
   ['1/(1/3*3-1)', 'divisionByZero'],
   ['1,000+1', 'invalidNumber'],
+  ['1,000+2,000', 'invalidNumber'],
+  ['1,000*3.142', 'invalidNumber'],
+  ['1,000+2,5+2.5', 'invalidNumber'],
   ['1.000+2,5', 'invalidNumber'],
   ['1.2.3+1', 'invalidNumber'],
   ['1,23,4+1', 'invalidNumber'],

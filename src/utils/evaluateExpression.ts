@@ -7,7 +7,11 @@ import {
   negateFraction,
   type Fraction,
 } from './fraction';
-import { parseNumberLiteral, usesDecimalComma } from './parseNumberLiteral';
+import {
+  findDecimalSeparators,
+  parseNumberLiteral,
+  type DecimalSeparator,
+} from './parseNumberLiteral';
 import { tokenizeExpression } from './tokenizeExpression';
 
 /** Exact arithmetic takes time quadratic in the length. */
@@ -30,7 +34,7 @@ interface Operand {
 
 interface Parser {
   readonly tokens: string[];
-  readonly hasDecimalComma: boolean;
+  readonly decimalSeparators: Set<DecimalSeparator>;
   index: number;
 }
 
@@ -65,7 +69,7 @@ function parsePrimary(parser: Parser, depth: number): Fraction {
   }
   const token = parser.tokens[parser.index++] ?? '';
   return createFraction(
-    parseNumberLiteral(token, parser.hasDecimalComma) ??
+    parseNumberLiteral(token, parser.decimalSeparators) ??
       throwError(/\d/.test(token) ? 'invalidNumber' : 'invalidSyntax'),
   );
 }
@@ -124,7 +128,7 @@ export function getEvaluation(text: string): Evaluation {
   const tokens = tokenizeExpression(text);
   const parser: Parser = {
     tokens,
-    hasDecimalComma: tokens.some(usesDecimalComma),
+    decimalSeparators: findDecimalSeparators(tokens),
     index: 0,
   };
   try {

@@ -1,6 +1,8 @@
+export type DecimalSeparator = '.' | ',';
+
 interface Notation {
   pattern: RegExp;
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
 }
 
 const NOTATIONS: Notation[] = [
@@ -29,24 +31,36 @@ function findNotation(literal: string): Notation | undefined {
   return NOTATIONS.find(({ pattern }) => pattern.test(literal));
 }
 
-export function usesDecimalComma(literal: string): boolean {
-  return findNotation(literal)?.decimalSeparator === ',';
+/** The decimal separators that the unambiguous literals among `tokens` imply. */
+export function findDecimalSeparators(tokens: string[]): Set<DecimalSeparator> {
+  return new Set(
+    tokens
+      .filter(token => /[.,]/.test(token) && !AMBIGUOUS_LITERAL.test(token))
+      .flatMap(token => findNotation(token)?.decimalSeparator ?? []),
+  );
 }
 
 /**
  * Returns `literal` with a decimal point and no grouping, or null when it is
- * malformed or ambiguous. `1,000` is always ambiguous; `1.000` only when the
- * surrounding expression `hasDecimalComma`.
+ * malformed or ambiguous. `1,000` needs exactly one of `decimalSeparators`,
+ * those of the surrounding expression; `1.000` is ambiguous only beside a
+ * decimal comma.
  */
 export function parseNumberLiteral(
   literal: string,
-  hasDecimalComma: boolean,
+  decimalSeparators: Set<DecimalSeparator>,
 ): string | null {
+  if (AMBIGUOUS_LITERAL.test(literal)) {
+    const hasDecimalComma = decimalSeparators.has(',');
+    if (literal.includes('.')) {
+      return hasDecimalComma ? null : literal;
+    }
+    return decimalSeparators.size === 1
+      ? literal.replace(',', hasDecimalComma ? '.' : '')
+      : null;
+  }
   const notation = findNotation(literal);
-  const isAmbiguous =
-    AMBIGUOUS_LITERAL.test(literal) &&
-    (hasDecimalComma || literal.includes(','));
-  if (!notation || isAmbiguous) {
+  if (!notation) {
     return null;
   }
   return literal

@@ -6,6 +6,8 @@ const TOKEN = /[\d.,](?:[\d.,']| (?=\d))*|\S/g;
 function convertToAscii(text: string): string {
   return (
     text
+      // Zero-width spaces and bidirectional controls, which come with pasted text.
+      .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '')
       // NFKC is avoided because it turns 2² into 22.
       .replace(/[！-～]/g, character =>
         String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
@@ -15,11 +17,12 @@ function convertToAscii(text: string): string {
         String(digit.charCodeAt(0) % 16),
       )
       .replace(/[\u0966-\u096F]/g, digit => String(digit.charCodeAt(0) - 0x966))
+      .replace(/\u066A/g, '%')
       .replace(/\u066B/g, '.')
       .replace(/[’\u066C]/g, "'")
-      .replace(/[−–]/g, '-')
+      .replace(/[−\u2010-\u2014]/g, '-')
       .replace(/÷/g, '/')
-      .replace(/×/g, '*')
+      .replace(/[×∗⋅]/g, '*')
       .replace(/\s+/g, ' ')
   );
 }

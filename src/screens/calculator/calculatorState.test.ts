@@ -70,6 +70,14 @@ test('inserts and deletes at the cursor', () => {
   );
 });
 
+test('continues from the answer to an expression with a decimal comma', () => {
+  const state = reduceCalculator(INITIAL_STATE, {
+    type: 'setText',
+    text: '1,5×2',
+  });
+  expect(pressKeys('=×1.125=', state).text).toBe('3.375');
+});
+
 test('replaces the selection', () => {
   expect(pressKeys('0', selectRange(pressKeys('1234'), 1, 3)).text).toBe('104');
 });

@@ -103,14 +103,16 @@ function submitExpression(state: CalculatorState): CalculatorState {
   }
   const text = result.replace('-', '−');
   const expression = completeExpression(substituteAnswer(state));
+  // A comma would change how the numbers typed next are read.
+  const canCarryExpression =
+    expression.length <= MAX_CARRIED_LENGTH && !expression.includes(',');
   return {
     text,
     selection: { start: text.length, end: text.length },
     isSubmitted: true,
     answer: {
       text,
-      exactExpression:
-        expression.length <= MAX_CARRIED_LENGTH ? expression : result,
+      exactExpression: canCarryExpression ? expression : result,
       question: formatExpression(completeExpression(state.text)),
     },
   };
