@@ -51,6 +51,7 @@ export function ExpressionField({
       cursorColor={colors.primary}
       selectionColor={colors.primaryContainer}
       selectionHandleColor={colors.primary}
+      autoFocus
       showSoftInputOnFocus={false}
       autoCorrect={false}
       spellCheck={false}
