@@ -1,4 +1,5 @@
-const KEYBOARD_HEIGHT_RATIO = 0.42;
+import { showKeyboard } from '../../test/browser/preview.mjs';
+
 const SUGGESTION_DELAY_MS = 500;
 
 function typeQuery(page, text) {
@@ -25,14 +26,6 @@ function createScene(name, text, { switches = '', before, after } = {}) {
 
 function createRouteScene(name, switches) {
   return { name, query: switches };
-}
-
-function showKeyboard(page) {
-  const { width, height } = page.viewportSize();
-  return page.setViewportSize({
-    width,
-    height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)),
-  });
 }
 
 export const scenes = [

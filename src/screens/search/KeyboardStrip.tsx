@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { EngineBadge } from '../../components/EngineBadge';
 import { Touchable } from '../../components/Touchable';
@@ -19,7 +20,7 @@ interface KeyboardStripProps {
 }
 
 /** The top suggestions, which the keyboard would hide, or else the engines. */
-export const KeyboardStrip = memo(function KeyboardStripView({
+function KeyboardStripView({
   suggestions,
   engineId,
   onSelectEngine,
@@ -29,9 +30,12 @@ export const KeyboardStrip = memo(function KeyboardStripView({
   const { fillField, searchWeb } = useSearchActions();
   const hasSuggestions = suggestions.length > 0;
 
-  const renderSuggestion = (suggestion: string): ReactElement => (
+  const renderSuggestion = (
+    suggestion: string,
+    index: number,
+  ): ReactElement => (
     <Touchable
-      key={suggestion}
+      key={index}
       aria-label={t('search.searchFor', { query: suggestion })}
       hitSlop={CHIP_HIT_SLOP}
       onPress={() => searchWeb(suggestion)}
@@ -85,7 +89,15 @@ export const KeyboardStrip = memo(function KeyboardStripView({
         : ENGINE_IDS.map(renderEngine)}
     </ScrollView>
   );
-});
+}
+
+export const KeyboardStrip = memo(
+  KeyboardStripView,
+  // Each keystroke brings a new list, which is usually empty or unchanged.
+  ({ suggestions, ...props }, { suggestions: nextSuggestions, ...nextProps }) =>
+    shallowEqual(suggestions, nextSuggestions) &&
+    shallowEqual(props, nextProps),
+);
 
 const styles = StyleSheet.create({
   strip: {

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import {
   SectionList,
   StyleSheet,
+  View,
   type SectionListRenderItem,
 } from 'react-native';
 import { StorageNotice } from '../../components/StorageNotice';
@@ -17,7 +18,7 @@ interface ResultListProps {
   sections: ResultSection[];
   /** The list returns to the top when this changes. */
   scrollResetKey: string;
-  onEndReached: () => void;
+  onEndReached?: () => void;
 }
 
 const renderRow: SectionListRenderItem<ResultRow, ResultSection> = ({
@@ -32,8 +33,17 @@ const renderRow: SectionListRenderItem<ResultRow, ResultSection> = ({
   />
 );
 
+/** Keys by index, since updating a row costs less than mounting one on each keystroke. */
+function getRowKey(_row: ResultRow, index: number): string {
+  return String(index);
+}
+
 function renderHeading({ section }: { section: ResultSection }): ReactElement {
-  return <SectionHeading heading={section.heading} />;
+  return section.heading ? (
+    <SectionHeading {...section.heading} />
+  ) : (
+    <View style={styles.sectionGap} />
+  );
 }
 
 export const ResultList = memo(function ResultListView({
@@ -52,6 +62,7 @@ export const ResultList = memo(function ResultListView({
       ref={listRef}
       testID="result-list"
       sections={sections}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
       renderSectionHeader={renderHeading}
       ListHeaderComponent={StorageNotice}
@@ -66,5 +77,6 @@ export const ResultList = memo(function ResultListView({
 });
 
 const styles = StyleSheet.create({
+  sectionGap: { height: 12 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
 });

@@ -18,6 +18,7 @@ import {
 
 /** On a narrower screen the field gives its margins and chevron to the text. */
 const MIN_REGULAR_WIDTH = 380;
+const SELECTION_ALPHA = '55';
 
 interface SearchFieldProps {
   text: string;
@@ -107,6 +108,7 @@ export function SearchField({
         submitBehavior="submit"
         maxFontSizeMultiplier={1.5}
         cursorColor={colors[accent]}
+        selectionColor={colors[accent] + SELECTION_ALPHA}
         selectionHandleColor={colors[accent]}
         placeholderTextColor={colors.onSurfaceVariant}
         style={[styles.input, { color: colors.onSurface }]}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { EngineId } from '../../constants/engines';
@@ -21,6 +21,10 @@ interface SearchResultsProps {
   onSelectEngine: (engineId: EngineId) => void;
 }
 
+function getListKey({ scope, query }: SearchView): string {
+  return `${scope}:${query}`;
+}
+
 export function SearchResults({
   view,
   mustStayOnDevice,
@@ -29,7 +33,7 @@ export function SearchResults({
   const { query, engineId, scope } = view;
   const settings = useAppSelector(state => state.settings);
   const frame = useSafeAreaFrame();
-  const listKey = `${scope}:${query}`;
+  const listKey = getListKey(view);
   const [extendedLimit, setExtendedLimit] = useState({
     listKey,
     limit: SCOPE_PAGE_SIZE,
@@ -46,24 +50,26 @@ export function SearchResults({
     mustStayOnDevice,
   });
   const [groups, touchHandlers] = useTouchFreeze(latestGroups, listKey);
+
+  // Sources report from an effect. Following them there renders the list once
+  // per keystroke, and never pairs the new view with the previous results.
+  const [answeredView, setAnsweredView] = useState(view);
+  useEffect(() => setAnsweredView(view), [view]);
   const sections = useMemo(
-    () => buildSections(view, groups, settings),
-    [view, groups, settings],
+    () => buildSections(answeredView, groups, settings),
+    [answeredView, groups, settings],
   );
 
   const hasNextPage = scope !== null && groups[scope].results.length === limit;
-  const loadNextPage = useCallback(() => {
-    if (hasNextPage) {
-      setExtendedLimit({ listKey, limit: limit * 2 });
-    }
-  }, [hasNextPage, listKey, limit]);
+  const loadNextPage = (): void =>
+    setExtendedLimit({ listKey, limit: limit * 2 });
 
   return (
     <View testID="search-results" style={styles.results} {...touchHandlers}>
       <ResultList
         sections={sections}
-        scrollResetKey={listKey}
-        onEndReached={loadNextPage}
+        scrollResetKey={getListKey(answeredView)}
+        onEndReached={hasNextPage ? loadNextPage : undefined}
       />
       {!scope && frame.height >= MIN_HEIGHT_FOR_STRIP && (
         <KeyboardStrip

@@ -1,48 +1,34 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Section';
-import type { ResultSection } from './resultRows';
+import type { Heading } from './resultRows';
 import { useSearchActions } from './useSearchActions';
 
-interface SectionHeadingProps {
-  heading: ResultSection['heading'];
-}
-
-export function SectionHeading({ heading }: SectionHeadingProps): ReactElement {
+export const SectionHeading = memo(function SectionHeadingView({
+  titleId,
+  action,
+  scope,
+}: Heading): ReactElement {
   const { t } = useTranslation();
   const { showScope, showSheet } = useSearchActions();
-  if (!heading) {
-    return <View style={styles.gap} />;
-  }
-
-  const { titleId, action } = heading;
   const title = t(`search.groups.${titleId}`);
-  const runAction = (): void => {
-    if (action?.type === 'clearHistory') {
-      showSheet({ type: 'clearHistory' });
-    } else {
-      showScope(action?.scope ?? null);
-    }
-  };
 
   return (
     <Section
       title={title}
       action={
         action && {
-          label: t(`search.${action.type}`),
+          label: t(`search.${action}`),
           accessibilityLabel:
-            action.type === 'more'
+            action === 'more'
               ? t('search.moreLabel', { group: title })
               : undefined,
-          onPress: runAction,
+          onPress: () =>
+            action === 'clearHistory'
+              ? showSheet({ type: 'clearHistory' })
+              : showScope(scope ?? null),
         }
       }
     />
   );
-}
-
-const styles = StyleSheet.create({
-  gap: { height: 12 },
 });

@@ -9,7 +9,6 @@ function buildAppRows(
   const rowCount = Math.ceil(Math.min(results.length, limit) / GROUP_SIZE);
   return Array.from({ length: rowCount }, (_, index) => ({
     type: 'apps',
-    key: `apps-${index}`,
     matches: results.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
     query,
   }));
@@ -20,16 +19,17 @@ function buildFileRows(
   limit: number,
 ): ResultRow[] {
   if (status === 'denied') {
-    return [{ type: 'filesAccess', key: 'filesAccess' }];
+    return [{ type: 'filesAccess' }];
   }
   const rows = results
     .slice(0, limit)
-    .map((file): ResultRow => ({ type: 'file', key: file.path, file, query }));
-  const fileCount = indexProgress?.itemCount.toLocaleString() ?? '';
-  if (indexProgress && status === 'loading') {
-    rows.push(createNoticeRow('indexing', { fileCount }));
-  } else if (indexProgress?.isLimitReached) {
-    rows.push(createNoticeRow('fileLimit', { fileCount }));
+    .map((file): ResultRow => ({ type: 'file', file, query }));
+  if (indexProgress && (status === 'loading' || indexProgress.isLimitReached)) {
+    rows.push(
+      createNoticeRow(status === 'loading' ? 'indexing' : 'fileLimit', {
+        fileCount: indexProgress.itemCount.toLocaleString(),
+      }),
+    );
   }
   return rows;
 }
@@ -38,19 +38,13 @@ function buildWebRows(
   { results, query, status }: ResultGroups['web'],
   limit: number,
 ): ResultRow[] {
-  // Rows are keyed by index, so that a reply fills the reserved rows in place.
-  const rows = results.slice(0, limit).map((suggestion, index): ResultRow => ({
+  const rows = results.slice(0, limit).map((suggestion): ResultRow => ({
     type: 'suggestion',
-    key: `web-${index}`,
     suggestion,
     query,
   }));
   while (status === 'loading' && rows.length < GROUP_SIZE) {
-    rows.push({
-      type: 'placeholder',
-      key: `web-${rows.length}`,
-      index: rows.length,
-    });
+    rows.push({ type: 'placeholder', index: rows.length });
   }
   return rows;
 }
@@ -72,11 +66,11 @@ export function buildGroupRows(
     case 'contacts':
       return groups.contacts.results
         .slice(0, limit)
-        .map(match => ({ type: 'contact', key: match.item.id, match, query }));
+        .map(match => ({ type: 'contact', match, query }));
     case 'settings':
       return groups.settings.results
         .slice(0, limit)
-        .map(match => ({ type: 'setting', key: match.item.id, match, query }));
+        .map(match => ({ type: 'setting', match, query }));
     case 'files':
       return buildFileRows(groups.files, limit);
     case 'web':
@@ -84,6 +78,6 @@ export function buildGroupRows(
     case 'history':
       return groups.history.results
         .slice(0, limit)
-        .map(item => ({ type: 'history', key: item.id, item, query }));
+        .map(item => ({ type: 'history', item, query }));
   }
 }

@@ -52,7 +52,7 @@ function buildStartSections(
 ): ResultSection[] {
   const historyRows = buildGroupRows('history', groups, GROUP_SIZE);
   if (groups.history.results.length > GROUP_SIZE) {
-    historyRows.push({ type: 'allHistory', key: 'allHistory' });
+    historyRows.push({ type: 'allHistory' });
   }
   const tipEngineId = view.engineId === 'google' ? 'duckduckgo' : 'google';
   const prefixTip = createNoticeRow('prefixTip', {
@@ -63,7 +63,8 @@ function buildStartSections(
     key: 'apps',
     heading: {
       titleId: 'suggestedApps',
-      action: { type: 'allApps', scope: 'apps' },
+      action: 'allApps',
+      scope: 'apps',
     },
     data: buildGroupRows('apps', groups, GROUP_SIZE),
   };
@@ -90,7 +91,7 @@ function buildStartSections(
     appsSection,
     {
       key: 'history',
-      heading: { titleId: 'history', action: { type: 'clearHistory' } },
+      heading: { titleId: 'history', action: 'clearHistory' },
       data: historyRows,
     },
     { key: 'tips', data: [prefixTip] },
@@ -118,13 +119,12 @@ function buildScopeSection(
   if (scope === 'contacts' && groups.contacts.status === 'denied') {
     rows.push({
       type: 'contactsAccess',
-      key: 'contactsAccess',
       isDismissible: false,
     });
   }
   return {
     key: scope,
-    heading: { titleId: scope, action: { type: 'allResults', scope: null } },
+    heading: { titleId: scope, action: 'allResults' },
     data:
       rows.length > 0
         ? rows
@@ -140,7 +140,7 @@ function buildResultSections(
   const answerSections = (hasPrefix ? [] : findQuickAnswers(query)).map(
     (answer): ResultSection => ({
       key: answer.type,
-      data: [{ type: 'answer', key: answer.type, answer }],
+      data: [{ type: 'answer', answer }],
     }),
   );
   const groupSections = SOURCE_IDS.map((sourceId): ResultSection => {
@@ -153,17 +153,13 @@ function buildResultSections(
     ) {
       rows.push({
         type: 'contactsAccess',
-        key: 'contactsAccess',
         isDismissible: true,
       });
     }
-    const action =
-      results.length > GROUP_SIZE
-        ? ({ type: 'more', scope: sourceId } as const)
-        : undefined;
+    const action = results.length > GROUP_SIZE ? 'more' : undefined;
     return {
       key: sourceId,
-      heading: { titleId: sourceId, action },
+      heading: { titleId: sourceId, action, scope: sourceId },
       data: rows,
     };
   });
@@ -171,7 +167,7 @@ function buildResultSections(
     groups.web.status === 'loading' || groups.web.results.length > 0;
   const searchRows: ResultRow[] = offersSuggestions
     ? []
-    : [{ type: 'searchWeb', key: 'searchWeb', query, engineId }];
+    : [{ type: 'searchWeb', query, engineId }];
 
   return [
     ...answerSections,

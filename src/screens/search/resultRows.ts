@@ -11,7 +11,7 @@ export const GROUP_SIZE = 5;
 export type NoticeId = keyof typeof searchStrings.notices;
 
 /** One line of the result list. `query` is the text to highlight. */
-export type ResultRow = { key: string } & (
+export type ResultRow =
   | { type: 'answer'; answer: QuickAnswer }
   | { type: 'apps'; matches: SourceResults['apps'][]; query: string }
   | { type: 'contact'; match: SourceResults['contacts']; query: string }
@@ -24,17 +24,18 @@ export type ResultRow = { key: string } & (
   | { type: 'searchWeb'; query: string; engineId: EngineId }
   | { type: 'contactsAccess'; isDismissible: boolean }
   | { type: 'filesAccess' }
-  | { type: 'allHistory' }
-);
+  | { type: 'allHistory' };
+
+export interface Heading {
+  titleId: keyof typeof searchStrings.groups;
+  action?: 'more' | 'allApps' | 'allResults' | 'clearHistory';
+  /** The source that `action` shows in full; omitted to return to all sources. */
+  scope?: SourceId;
+}
 
 export interface ResultSection {
   key: string;
-  heading?: {
-    titleId: keyof typeof searchStrings.groups;
-    action?:
-      | { type: 'more' | 'allApps' | 'allResults'; scope: SourceId | null }
-      | { type: 'clearHistory' };
-  };
+  heading?: Heading;
   data: ResultRow[];
 }
 
@@ -42,5 +43,5 @@ export function createNoticeRow(
   noticeId: NoticeId,
   values?: Record<string, string>,
 ): ResultRow {
-  return { type: 'notice', key: noticeId, noticeId, values };
+  return { type: 'notice', noticeId, values };
 }

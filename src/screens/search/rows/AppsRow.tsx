@@ -19,9 +19,9 @@ export function AppsRow({ matches, query }: AppsRowProps): ReactElement {
   const { openApp, showSheet } = useSearchActions();
   return (
     <View style={styles.row}>
-      {matches.map(({ item: app }) => (
+      {matches.map(({ item: app }, index) => (
         <Touchable
-          key={app.id}
+          key={index}
           aria-label={
             app.isWorkProfile
               ? t('search.app.workLabel', { app: app.label })
