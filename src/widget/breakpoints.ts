@@ -14,8 +14,9 @@ export interface Breakpoint {
 
 // Each width is where another slot fits. Two rows start above the 102 dp
 // of one portrait cell, so that a one-cell widget stays a single bar.
+// One landscape cell can be only 40 dp high, which still shows a row's icons.
 const HEIGHT_TIERS = [
-  { minHeight: 48, maxRowCount: 1, widths: [180, 244, 288, 332, 420, 552] },
+  { minHeight: 40, maxRowCount: 1, widths: [180, 244, 288, 332, 420, 552] },
   { minHeight: 110, maxRowCount: 2, widths: [180, 244, 332, 552] },
   { minHeight: 156, maxRowCount: 3, widths: [180, 244, 332] },
   { minHeight: 204, maxRowCount: 4, widths: [180, 244, 332] },

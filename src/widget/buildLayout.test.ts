@@ -64,7 +64,7 @@ function checkProperty(check) {
     fc.constantFrom(
       ...BREAKPOINTS.map(({ minWidth, minHeight }) => ({
         width: minWidth,
-        height: minHeight,
+        height: Math.max(minHeight, 48),
       })),
     ),
   );
@@ -142,8 +142,16 @@ test('there are at most 16 breakpoints', () => {
 test('a size below every breakpoint gets the smallest layout', () => {
   expect(buildFor({ keys: [] }, { width: 0, height: 0 })).toMatchObject({
     minWidth: 180,
-    minHeight: 48,
+    minHeight: 40,
   });
+});
+
+test('a landscape cell lower than a row keeps the layout of its width', () => {
+  const layout = buildFor(
+    { keys: BUTTON_KEYS.slice(0, 10) },
+    { width: 624, height: 44 },
+  );
+  expect(layout.pages).toHaveLength(1);
 });
 
 test('the smallest bar shrinks the field to its badge to keep two slots', () => {

@@ -1,7 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { NOMINAL_SIZES } from '../../src/widget/breakpoints';
+import { parseXml } from './rules/xml';
 
-const DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
+const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const DRAWABLE_DIRECTORY = `${RESOURCE_DIRECTORY}/drawable`;
 const ARGUMENT_COUNTS = {
   a: 7,
   c: 6,
@@ -14,6 +17,16 @@ const ARGUMENT_COUNTS = {
   v: 1,
   z: 0,
 };
+
+function readRootAttributes(resourceName) {
+  const xml = readFileSync(`${RESOURCE_DIRECTORY}/${resourceName}.xml`, 'utf8');
+  return parseXml(xml).attributes;
+}
+
+/** Inverts `70 * cellCount - 30`, the size formula that launchers use below API 31. */
+function countCells(dimension) {
+  return Math.ceil((parseInt(dimension, 10) + 30) / 70);
+}
 
 test('the generated resources are current', () => {
   const { status, stdout, stderr } = spawnSync(
@@ -48,3 +61,29 @@ test('each path command has exactly its arguments, separated by spaces', () => {
   expect(commands.length).toBeGreaterThan(0);
   expect(invalidCommands).toEqual([]);
 });
+
+describe.each(Object.keys(NOMINAL_SIZES))('the %s provider', size => {
+  const provider = readRootAttributes(`xml/widget_info_${size}`);
+
+  test('has the same cell count on every API level', () => {
+    expect([
+      `${countCells(provider['android:minWidth'])}x${countCells(provider['android:minHeight'])}`,
+      `${provider['android:targetCellWidth']}x${provider['android:targetCellHeight']}`,
+    ]).toEqual([size, size]);
+  });
+
+  test('can be resized to a height of one cell', () => {
+    expect(countCells(provider['android:minResizeHeight'])).toBe(1);
+  });
+});
+
+// A host can read these two attributes with its own resources, where Perch's styles do not resolve.
+test.each(['widget_root', 'widget_picker_one_row', 'widget_picker_two_rows'])(
+  'the root view of %s has a literal size',
+  layoutName => {
+    expect(readRootAttributes(`layout/${layoutName}`)).toMatchObject({
+      'android:layout_width': 'match_parent',
+      'android:layout_height': 'match_parent',
+    });
+  },
+);

@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <FrameLayout xmlns:android="http://schemas.android.com/apk/res/android"
-    style="@style/WidgetFill">
+    android:layout_width="match_parent"
+    android:layout_height="match_parent">
 
     <LinearLayout style="@style/WidgetPickerBar">
 

@@ -14,7 +14,7 @@
         <item name="android:visibility">gone</item>
     </style>
 
-    <!-- At 48 dp the row stays whole and centred, and the padding gives way. -->
+    <!-- Below 56 dp the row stays centred and overlaps the padding. -->
     <style name="WidgetRows">
         <item name="android:layout_width">match_parent</item>
         <item name="android:layout_height">wrap_content</item>

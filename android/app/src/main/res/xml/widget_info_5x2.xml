@@ -6,7 +6,7 @@
     android:minWidth="320dp"
     android:minHeight="110dp"
     android:minResizeWidth="180dp"
-    android:minResizeHeight="48dp"
+    android:minResizeHeight="40dp"
     android:previewImage="@drawable/widget_picker_5x2"
     android:previewLayout="@layout/widget_picker_two_rows"
     android:resizeMode="horizontal|vertical"
