@@ -61,9 +61,10 @@ export function drawFill(radius) {
   return drawShape(radius, `<solid android:color="${WHITE}" />`);
 }
 
-export function drawOutline(radius) {
+/** `radius` is the outer radius. Android applies a shape's radius to the centre of its stroke. */
+export function drawOutline(radius, strokeWidth) {
   return drawShape(
-    radius,
+    Math.max(radius - strokeWidth / 2, 0),
     `<stroke android:width="@dimen/widget_edge_width" android:color="${WHITE}" />`,
   );
 }

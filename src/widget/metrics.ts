@@ -20,7 +20,7 @@ export const METRICS = {
   edgeOutlineWidth: 96,
 };
 
-/** In sp, since the hint is one line and has room to follow the font scale. */
+/** In sp. The hint follows the font scale as far as the width of the field allows. */
 export const HINT_TEXT_SIZE = 16;
 
 /** Icon opacity for each button state. */

@@ -69,10 +69,9 @@ const styles = StyleSheet.create({
     gap: 1,
     borderRadius: PILL_RADIUS,
     backgroundColor: WARNING_COLORS.background,
-    transform: [
-      { translateX: METRICS.warningOffset },
-      { translateY: -METRICS.warningOffset },
-    ],
+    // A centred view moves by half its margin. Unlike a transform, a margin mirrors in right-to-left layouts.
+    marginStart: 2 * METRICS.warningOffset,
+    marginBottom: 2 * METRICS.warningOffset,
   },
   warningMark: {
     width: 2,

@@ -31,7 +31,11 @@ export function BarField({ hint, hasContainer }: BarFieldProps): ReactElement {
       {nowPlaying.title}
     </Text>
   ) : (
-    <Text numberOfLines={1} style={[styles.hint, colorStyle]}>
+    <Text
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      style={[styles.hint, colorStyle]}
+    >
       {labels.hint}
     </Text>
   );

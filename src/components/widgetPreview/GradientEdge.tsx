@@ -1,5 +1,5 @@
 import { memo, Suspense, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { METRICS } from '../../widget/metrics';
 import { EDGE_COLORS } from '../../widget/palettes';
@@ -14,10 +14,20 @@ export const GradientEdge = memo(function GradientEdgeView({
 }: GradientEdgeProps): ReactElement {
   const { Gradient } = useServices().views;
   const outlineStyle = [styles.outline, { borderRadius: cornerRadius }];
+  // A right-to-left layout swaps the caps but does not mirror the gradient.
+  const [startColor, , endColor] = I18nManager.isRTL
+    ? [...EDGE_COLORS].reverse()
+    : EDGE_COLORS;
   return (
     <View style={styles.edge}>
       <View style={styles.cap}>
-        <View style={[outlineStyle, styles.leftOutline]} />
+        <View
+          style={[
+            outlineStyle,
+            styles.startOutline,
+            { borderColor: startColor },
+          ]}
+        />
       </View>
       <View style={styles.lines}>
         <Suspense>
@@ -26,7 +36,9 @@ export const GradientEdge = memo(function GradientEdgeView({
         </Suspense>
       </View>
       <View style={styles.cap}>
-        <View style={[outlineStyle, styles.rightOutline]} />
+        <View
+          style={[outlineStyle, styles.endOutline, { borderColor: endColor }]}
+        />
       </View>
     </View>
   );
@@ -40,8 +52,8 @@ const styles = StyleSheet.create({
     width: METRICS.edgeOutlineWidth,
     borderWidth: METRICS.edgeWidth,
   },
-  leftOutline: { alignSelf: 'flex-start', borderColor: EDGE_COLORS[0] },
-  rightOutline: { alignSelf: 'flex-end', borderColor: EDGE_COLORS[2] },
+  startOutline: { alignSelf: 'flex-start' },
+  endOutline: { alignSelf: 'flex-end' },
   lines: { flex: 1, justifyContent: 'space-between' },
   line: { height: METRICS.edgeWidth },
 });

@@ -33,7 +33,10 @@
         <TextView
             android:id="@+id/widget_hint"
             style="@style/WidgetHint"
-            android:layout_marginStart="@dimen/widget_leading_width" />
+            android:layout_marginStart="@dimen/widget_leading_width"
+            android:autoSizeMaxTextSize="@dimen/widget_hint_text_size"
+            android:autoSizeMinTextSize="8sp"
+            android:autoSizeTextType="uniform" />
 
         <TextView
             android:id="@+id/widget_title_hint"
