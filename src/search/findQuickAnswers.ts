@@ -1,5 +1,9 @@
 import { evaluateExpression } from '../utils/evaluateExpression';
 import { parseWebUrl, type WebUrl } from '../utils/parseWebUrl';
+import {
+  convertToAscii,
+  tokenizeExpression,
+} from '../utils/tokenizeExpression';
 
 export type QuickAnswer =
   | { type: 'arithmetic'; expression: string; result: string }
@@ -10,15 +14,16 @@ export type QuickAnswer =
 const MIN_PHONE_DIGIT_COUNT = 7;
 const MAX_PHONE_DIGIT_COUNT = 15;
 
-const OPERATOR_AFTER_OPERAND = /[\d)]\s*[-+*/%x×÷−–(]/i;
-const GROUP_WITH_LEADING_ZERO = /(^|[^\d.,])0\d/;
-const PHONE_NUMBER = /^\(?\+?\(?\d[\d ().\-–]*\d$/;
+const OPERATOR_AFTER_OPERAND = /[\d)][-+*/%(]/;
+const GROUP_WITH_LEADING_ZERO = /(^|[^\d.,' ])0\d/;
+const PHONE_NUMBER = /^\(?\+?\(?\d[\d ().-]*\d$/;
 const EMAIL_ADDRESS = /^[^\s@:/,;<>]+@([^\s@:/?#]+)$/;
 
 function findArithmetic(text: string): QuickAnswer | null {
+  const expression = tokenizeExpression(text).join('');
   if (
-    !OPERATOR_AFTER_OPERAND.test(text) ||
-    GROUP_WITH_LEADING_ZERO.test(text)
+    !OPERATOR_AFTER_OPERAND.test(expression) ||
+    GROUP_WITH_LEADING_ZERO.test(expression)
   ) {
     return null;
   }
@@ -40,7 +45,8 @@ function findEmail(text: string): QuickAnswer | null {
     : null;
 }
 
-function findPhoneNumber(text: string): QuickAnswer | null {
+function findPhoneNumber(query: string): QuickAnswer | null {
+  const text = convertToAscii(query);
   const digitCount = text.replace(/\D/g, '').length;
   const hasDecimalPoint = text.split('.').length === 2;
   const isPhoneNumber =
@@ -54,11 +60,7 @@ function findPhoneNumber(text: string): QuickAnswer | null {
 
 /** Returns every reading of `query`: `950-1200` is both a sum and a number. */
 export function findQuickAnswers(query: string): QuickAnswer[] {
-  // NFKC alone would also turn the exponent of "5²" into the digit 2.
-  const text = query.replace(/[！-～]/g, character =>
-    character.normalize('NFKC'),
-  );
   return [findArithmetic, findUrl, findEmail, findPhoneNumber].flatMap(
-    findAnswer => findAnswer(text) ?? [],
+    findAnswer => findAnswer(query) ?? [],
   );
 }

@@ -27,6 +27,7 @@ test.each([
   ['a private URL', 'wiki.corp/salaries'],
   ['a bare domain', 'open example.com'],
   ['arithmetic', '18% * 240'],
+  ['a percentage in words', '18% of 240'],
   ['unfinished arithmetic', '12 x'],
 ])('withholds %s', (_description, query) => {
   expect(isSafeToSuggest(query)).toBe(false);

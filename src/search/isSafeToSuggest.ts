@@ -1,4 +1,5 @@
 import { parseWebUrl } from '../utils/parseWebUrl';
+import { convertToAscii } from '../utils/tokenizeExpression';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -11,14 +12,14 @@ const SENSITIVE_PATTERNS = [
   // A URL.
   /:\/|\b(https?:|www\.)|\w\.\w+[/:]/i,
   // Arithmetic or a phone number.
-  /^(?=.*[\d٠-٩۰-۹])[\d٠-٩۰-۹\s+\-−–*×x/÷:%().,=#]+$/i,
+  /^(?=.*\d)[\d\s+\-*x/:%().,'=#]+$|\d ?% ?of\b/i,
   // A phone number among other words.
   /\d([ ().-]{0,2}\d){6}/,
 ];
 
 /** Whether `query` may be sent to an engine before the user submits it. */
 export function isSafeToSuggest(query: string): boolean {
-  const text = query.normalize('NFKC');
+  const text = convertToAscii(query);
   return (
     [...text].length >= MIN_QUERY_LENGTH &&
     !SENSITIVE_PATTERNS.some(pattern => pattern.test(text)) &&

@@ -3,7 +3,8 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 /** A run of digits and separators, or one other character. */
 const TOKEN = /[\d.,](?:[\d.,']| (?=\d))*|\S/g;
 
-function convertToAscii(text: string): string {
+/** Converts the digits, operators and spaces of any keyboard to ASCII. */
+export function convertToAscii(text: string): string {
   return (
     text
       // Zero-width spaces and bidirectional controls, which come with pasted text.

@@ -26,7 +26,7 @@ export function ArithmeticAnswer({
       </AppText>
       <View style={styles.resultRow}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={
             result.length > MAX_LENGTH_FOR_LARGE_TEXT ? 'header' : 'display'
           }
