@@ -33,7 +33,7 @@ export interface Services {
   timer: TimerService;
   widgets: WidgetsService;
   createSuggestProvider: SuggestProviderFactory;
-  /** Phone-only views. They can be lazy, so render them inside `Suspense`. */
+  /** Phone-only views. The web view and camera are lazy, so they need `Suspense`. */
   views: {
     BottomFade: ComponentType<BottomFadeProps>;
     Gradient: ComponentType<GradientProps>;

@@ -1,4 +1,4 @@
-import { memo, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
@@ -62,9 +62,8 @@ export const ConfigPreview = memo(function ConfigPreviewView({
       onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
       style={[styles.frame, isTwoCellsHigh && styles.twoCellFrame, style]}
     >
-      <Suspense>
-        <Gradient {...wallpaper} style={StyleSheet.absoluteFill} />
-      </Suspense>
+      <Gradient {...wallpaper} style={StyleSheet.absoluteFill} />
+
       <View style={{ transform: [{ scale }] }}>
         <WidgetPreview
           snapshot={{ ...content, appearance: buildAppearance(config) }}

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import BottomFade from './BottomFade';
+import { BottomFade } from './BottomFade';
 
 test('masks its content with a gradient that ends transparent at the bottom', () => {
   render(

@@ -2,13 +2,13 @@ import MaskedView from '@react-native-masked-view/masked-view';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BottomFadeProps } from '../views';
-import Gradient from './Gradient';
+import { Gradient } from './Gradient';
 
 /** A mask uses only the alpha channel. */
 const OPAQUE = '#000000';
 const FADE_COLORS = [OPAQUE, '#00000000'];
 
-export default function BottomFade({
+export function BottomFade({
   fadeHeight,
   children,
 }: BottomFadeProps): ReactElement {

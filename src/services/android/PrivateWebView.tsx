@@ -47,10 +47,15 @@ export default function PrivateWebView({
       renderLoading={renderNothing}
       onShouldStartLoadWithRequest={({ url }) => shouldLoadUrl(url)}
       // On Android this fires when a navigation commits, not when it starts.
-      onLoadStart={({ nativeEvent: { url, canGoBack } }) => onPageChange({ url, canGoBack })}
+      onLoadStart={({ nativeEvent: { url, canGoBack } }) =>
+        onPageChange({ url, canGoBack })
+      }
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={({ nativeEvent: { code, url } }) =>
-        onFailure({ kind: code >= MIN_SSL_ERROR_CODE ? 'insecure' : 'unreachable', url })
+        onFailure({
+          kind: code >= MIN_SSL_ERROR_CODE ? 'insecure' : 'unreachable',
+          url,
+        })
       }
       onRenderProcessGone={() => onFailure({ kind: 'crashed' })}
     />

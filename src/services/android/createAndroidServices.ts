@@ -2,9 +2,11 @@ import { lazy } from 'react';
 import type { Services } from '..';
 import { createHttpSuggestProvider } from '../httpSuggestProvider';
 import { androidApps } from './apps';
+import { BottomFade } from './BottomFade';
 import { androidContacts } from './contacts';
 import { androidDevice } from './device';
 import { androidFileSystem } from './fileSystem';
+import { Gradient } from './Gradient';
 import { androidIntents } from './intents';
 import { androidPermissions } from './permissions';
 import { androidPrivateBrowsing } from './privateBrowsing';
@@ -31,8 +33,9 @@ export function createAndroidServices(): Services {
     widgets: androidWidgets,
     createSuggestProvider: createHttpSuggestProvider,
     views: {
-      BottomFade: lazy(() => import('./BottomFade')),
-      Gradient: lazy(() => import('./Gradient')),
+      // Not lazy: React delays the reveal of a suspended view by 300 ms.
+      BottomFade,
+      Gradient,
       PrivateWebView: lazy(() => import('./PrivateWebView')),
       QrCamera: lazy(() => import('./QrCamera')),
     },

@@ -4,4 +4,5 @@ import type { KeyValueStorage } from '../storage';
 /** Renaming the database would orphan every user's data. */
 const DATABASE_NAME = 'perch';
 
-export const androidStorage: KeyValueStorage = createAsyncStorage(DATABASE_NAME);
+export const androidStorage: KeyValueStorage =
+  createAsyncStorage(DATABASE_NAME);
