@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 1,
     borderRadius: PILL_RADIUS,
     backgroundColor: WARNING_COLORS.background,
-    // A centred view moves by half its margin. Unlike a transform, a margin mirrors in right-to-left layouts.
+    // A centred view moves by half its margin.
     marginStart: 2 * METRICS.warningOffset,
     marginBottom: 2 * METRICS.warningOffset,
   },

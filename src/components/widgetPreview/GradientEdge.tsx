@@ -1,5 +1,5 @@
-import { memo, Suspense, type ReactElement } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { METRICS } from '../../widget/metrics';
 import { EDGE_COLORS } from '../../widget/palettes';
@@ -14,10 +14,7 @@ export const GradientEdge = memo(function GradientEdgeView({
 }: GradientEdgeProps): ReactElement {
   const { Gradient } = useServices().views;
   const outlineStyle = [styles.outline, { borderRadius: cornerRadius }];
-  // A right-to-left layout swaps the caps but does not mirror the gradient.
-  const [startColor, , endColor] = I18nManager.isRTL
-    ? [...EDGE_COLORS].reverse()
-    : EDGE_COLORS;
+  const [startColor, , endColor] = EDGE_COLORS;
   return (
     <View style={styles.edge}>
       <View style={styles.cap}>
@@ -30,10 +27,8 @@ export const GradientEdge = memo(function GradientEdgeView({
         />
       </View>
       <View style={styles.lines}>
-        <Suspense>
-          <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
-          <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
-        </Suspense>
+        <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
+        <Gradient colors={EDGE_COLORS} angle={90} style={styles.line} />
       </View>
       <View style={styles.cap}>
         <View

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { I18nManager, StyleSheet, View } from 'react-native';
 import { SAMPLE_APPS } from '../../../dev/sample/apps';
 import { SAMPLE_WALLPAPER_PALETTES } from '../../../dev/sample/homeScreen';
 import {
@@ -14,7 +13,7 @@ import {
   createButtonSlot,
   createWidgetConfig,
 } from '../../widget/createWidgetConfig';
-import { EDGE_COLORS, NEUTRAL_PALETTES } from '../../widget/palettes';
+import { NEUTRAL_PALETTES } from '../../widget/palettes';
 import { ConfigPreview } from './ConfigPreview';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -134,17 +133,6 @@ test.each([
     });
   },
 );
-
-test('in a right-to-left layout the gradient edge starts with its last colour', async () => {
-  const isRtl = jest.replaceProperty(I18nManager, 'isRTL', true);
-  await renderBar({ style: 'lumen' });
-  isRtl.restore();
-  const capColors = screen
-    .UNSAFE_getAllByType(View)
-    .map(({ props }) => StyleSheet.flatten(props.style)?.borderColor)
-    .filter(Boolean);
-  expect(capColors).toEqual([EDGE_COLORS[2], EDGE_COLORS[0]]);
-});
 
 test('a list of previews reads the phone no more often than one preview does', async () => {
   async function countReads(previewCount) {

@@ -82,8 +82,6 @@ export function CalculatorScreen({
 
 const styles = StyleSheet.create({
   display: {
-    // A right-to-left locale would otherwise draw 8÷2 as 2÷8.
-    direction: 'ltr',
     flexGrow: 1,
     justifyContent: 'flex-end',
     paddingHorizontal: SCREEN_MARGIN + 8,

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: DARK_THEME.colors.surface,
   },
-  frame: { position: 'absolute', direction: 'ltr', pointerEvents: 'none' },
+  frame: { position: 'absolute', pointerEvents: 'none' },
   corner: {
     width: 48,
     height: 48,

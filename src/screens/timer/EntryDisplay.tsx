@@ -54,8 +54,7 @@ export function EntryDisplay({ entry }: EntryDisplayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Minutes come first in a right-to-left locale too.
-  display: { direction: 'ltr', flexDirection: 'row', justifyContent: 'center' },
+  display: { flexDirection: 'row', justifyContent: 'center' },
   field: { alignItems: 'center' },
   unit: { marginTop: -8 },
 });

@@ -63,8 +63,7 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  // The halves are placed by side, so a right-to-left locale must not mirror them.
-  ring: { direction: 'ltr', alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   track: { borderWidth: STROKE_WIDTH },
   cap: {
     width: STROKE_WIDTH,

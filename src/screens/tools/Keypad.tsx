@@ -33,8 +33,7 @@ export function Keypad({ rows }: KeypadProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Digits keep their order in a right-to-left locale.
-  keypad: { direction: 'ltr', justifyContent: 'flex-end', gap: 8 },
+  keypad: { justifyContent: 'flex-end', gap: 8 },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: MAX_ROW_HEIGHT,

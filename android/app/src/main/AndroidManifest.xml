@@ -34,7 +34,7 @@
         android:maxSdkVersion="28"
         tools:replace="android:maxSdkVersion" />
 
-    <!-- Timer -->
+    <!-- Timer, and the recorders' Stop notifications -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
@@ -55,7 +55,10 @@
         android:name="android.hardware.microphone"
         android:required="false" />
 
-    <!-- usesCleartextTraffic lets the Private Browser load http pages. Perch's own requests use https. -->
+    <!--
+        usesCleartextTraffic lets the Private Browser load http pages. Perch's own requests use https.
+        supportsRtl is off because the only language is English; right-to-left text still renders.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -64,9 +67,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:requestLegacyExternalStorage="true"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="true">
+        android:usesCleartextTraffic="true"
+        tools:replace="android:supportsRtl">
 
         <activity
             android:name=".MainActivity"

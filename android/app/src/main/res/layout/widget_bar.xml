@@ -4,6 +4,7 @@
     android:layout_width="match_parent"
     android:layout_height="wrap_content"
     android:layout_gravity="center_vertical"
+    android:layoutDirection="ltr"
     tools:ignore="UseAppTint">
 
     <ImageView
@@ -15,7 +16,6 @@
         android:id="@+id/widget_edge"
         style="@style/WidgetFill"
         android:baselineAligned="false"
-        android:layoutDirection="ltr"
         android:orientation="horizontal"
         android:visibility="gone">
 
