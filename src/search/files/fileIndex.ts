@@ -11,7 +11,7 @@ import { updateCatalog } from './updateCatalog';
 
 export type { FileHit };
 
-export const MAX_FILE_COUNT = 200_000;
+const MAX_FILE_COUNT = 200_000;
 const MAX_HIT_COUNT = 50;
 
 export interface FileIndexStatus {
