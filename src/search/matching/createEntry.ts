@@ -26,29 +26,49 @@ export interface Entry<Item extends SearchItem> extends Field<
   phoneNumbers: Field<Item, PhoneNumber>[];
 }
 
+/** Most items have no aliases or numbers; sharing one array saves memory. */
+const NO_FIELDS: never[] = [];
+
+function romanizeField<Item extends SearchItem>(
+  text: string,
+  { value, match }: Field<Item, FoldedText>,
+): Field<Item, FoldedText>[] {
+  return hasNonLatinLetters(value)
+    ? [{ value: foldText(text, romanizeCharacter), match }]
+    : NO_FIELDS;
+}
+
+function createKeywordFields<Item extends SearchItem>(
+  item: Item,
+  keyword: string,
+): Field<Item, FoldedText>[] {
+  const field = {
+    value: foldText(keyword),
+    match: { item, matchedKeyword: keyword },
+  };
+  return [field, ...romanizeField(keyword, field)];
+}
+
 export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
-  const value = foldText(item.label);
+  const { label, keywords, phoneNumbers } = item;
+  const value = foldText(label);
   const match = { item };
-  const aliases: Field<Item, FoldedText>[] = [];
-  if (hasNonLatinLetters(value)) {
-    aliases.push({ value: foldText(item.label, romanizeCharacter), match });
-  }
-  item.keywords?.forEach(keyword => {
-    const alias = {
-      value: foldText(keyword),
-      match: { item, matchedKeyword: keyword },
-    };
-    aliases.push(alias);
-    if (hasNonLatinLetters(alias.value)) {
-      aliases.push({ ...alias, value: foldText(keyword, romanizeCharacter) });
-    }
-  });
-  const phoneNumbers = (item.phoneNumbers ?? []).map(phoneNumber => ({
-    value: parsePhoneNumber(phoneNumber),
-    match: { item, matchedPhoneNumber: phoneNumber },
-  }));
-  const sortKey = splitAtSpaces(value).join(' ');
-  return { value, match, sortKey, aliases, phoneNumbers };
+  const romanizedFields = romanizeField(label, { value, match });
+  return {
+    value,
+    match,
+    sortKey: splitAtSpaces(value).join(' '),
+    aliases: keywords
+      ? romanizedFields.concat(
+          keywords.flatMap(keyword => createKeywordFields(item, keyword)),
+        )
+      : romanizedFields,
+    phoneNumbers:
+      phoneNumbers?.map(phoneNumber => ({
+        value: parsePhoneNumber(phoneNumber),
+        match: { item, matchedPhoneNumber: phoneNumber },
+      })) ?? NO_FIELDS,
+  };
 }
 
 function compareText(a: string, b: string): number {
