@@ -50,6 +50,23 @@ export const scenes = [
   createScene('no-matches', 'qzx vvk'),
   createScene('arithmetic', '18% * 240'),
   createScene('sum-or-number', '950-1200'),
+  createScene('sum-error', '1,250*4'),
+  createScene('files', 'report'),
+  createScene('files-indexing', 'report', {
+    switches: 'deny=allFiles',
+    before: () => {
+      const { fileSystem, phone } = window.perch.services;
+      fileSystem.readDelayMs = 150;
+      phone.setPermission('allFiles', true);
+    },
+  }),
+  createScene('source-failed', 'cam', {
+    before: () => {
+      const { contacts } = window.perch.services;
+      contacts.listContacts = () => Promise.reject(new Error('No provider'));
+      contacts.setContacts([]);
+    },
+  }),
   createScene('url', 'example.com/tides'),
   createScene('email', 'jo@example.com'),
   createScene('too-long', 'long '.repeat(500)),

@@ -20,7 +20,9 @@ test.each([
   ['-5', []],
   ['5²+1', []],
   ['3.14159265', []],
-  ['1/0', []],
+  ['1/0', ['arithmeticError']],
+  ['1,250*4', ['arithmeticError']],
+  ['12+', []],
   ['jo@home', []],
   ['cats', []],
 ])('reads %j as %j', (query, expectedTypes) => {

@@ -1,4 +1,8 @@
-import { evaluateExpression } from '../utils/evaluateExpression';
+import {
+  evaluateExpression,
+  getEvaluation,
+  type ExpressionError,
+} from '../utils/evaluateExpression';
 import { parseWebUrl, type WebUrl } from '../utils/parseWebUrl';
 import {
   convertToAscii,
@@ -7,6 +11,7 @@ import {
 
 export type QuickAnswer =
   | { type: 'arithmetic'; expression: string; result: string }
+  | { type: 'arithmeticError'; error: ExpressionError }
   | { type: 'url'; url: WebUrl }
   | { type: 'email'; address: string }
   | { type: 'phone'; phoneNumber: string };
@@ -28,9 +33,16 @@ function findArithmetic(text: string): QuickAnswer | null {
     return null;
   }
   const result = evaluateExpression(text);
-  return result === null
-    ? null
-    : { type: 'arithmetic', expression: text, result };
+  if (result !== null) {
+    return { type: 'arithmetic', expression: text, result };
+  }
+  // Other errors usually mean that the text is unfinished, or is not a sum.
+  const { error } = getEvaluation(text);
+  const hasAmbiguousComma =
+    error === 'invalidNumber' && /\d,\d{3}/.test(expression);
+  return error === 'divisionByZero' || hasAmbiguousComma
+    ? { type: 'arithmeticError', error }
+    : null;
 }
 
 function findUrl(text: string): QuickAnswer | null {

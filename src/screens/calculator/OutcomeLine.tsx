@@ -20,7 +20,7 @@ function formatResult(result: string): string {
 export function OutcomeLine({ outcome }: OutcomeLineProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View aria-live="polite" style={styles.line}>
+    <View aria-live="polite" collapsable={false} style={styles.line}>
       {!!outcome?.result && (
         <Numerals
           fontSize={outcome.result.length > LONG_RESULT_LENGTH ? 18 : 30}
@@ -32,7 +32,12 @@ export function OutcomeLine({ outcome }: OutcomeLineProps): ReactElement {
       )}
       {!!outcome?.error && (
         <>
-          <AppText variant="caption" color="error" style={styles.cause}>
+          <AppText
+            variant="caption"
+            color="error"
+            maxFontSizeMultiplier={1.3}
+            style={styles.cause}
+          >
             {t(`calculator.errors.${outcome.error}`)}
           </AppText>
           <Numerals fontSize={30} color="error">

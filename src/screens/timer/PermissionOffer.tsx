@@ -29,7 +29,12 @@ export function PermissionOffer(): ReactElement {
           style={[styles.offer, { backgroundColor: colors.warningContainer }]}
         >
           <Icon name="bell-ring" size={18} color="warning" />
-          <AppText variant="caption" color="warning" style={styles.message}>
+          <AppText
+            variant="caption"
+            color="warning"
+            maxFontSizeMultiplier={1.3}
+            style={styles.message}
+          >
             {t(`timer.offers.${missingPermission}`)}
           </AppText>
           <Button

@@ -24,12 +24,20 @@ export function AnswerRow({ answer }: AnswerRowProps): ReactElement {
           result={answer.result}
         />
       );
+    case 'arithmeticError':
+      return (
+        <ListRow
+          title={t('answers.noResult')}
+          subtitle={t(`calculator.errors.${answer.error}`)}
+          leading={<IconTile icon="calculator" tone="warning" />}
+        />
+      );
     case 'url':
       return (
         <ListRow
           title={answer.url.host}
           subtitle={answer.url.href}
-          maxLineCount={1}
+          maxLineCount={2}
           leading={<IconTile icon="globe" tone="primary" />}
           trailing={<Badge label={t('common.open')} tone="primary" />}
           onPress={() => openUrl(answer.url.href)}
@@ -40,7 +48,7 @@ export function AnswerRow({ answer }: AnswerRowProps): ReactElement {
         <ListRow
           title={answer.address}
           subtitle={t('answers.email')}
-          maxLineCount={1}
+          maxLineCount={2}
           leading={<IconTile icon="mail" tone="primary" />}
           trailing={<Badge label={t('answers.write')} tone="primary" />}
           onPress={() => writeEmail(answer.address)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
+import { Text } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
+import { useTheme } from '../../../hooks/useTheme';
 import { useSearchActions } from '../useSearchActions';
 import { FillFieldButton } from './FillFieldButton';
 import { LeadingIcon } from './LeadingIcon';
@@ -15,6 +16,7 @@ export function SuggestionRow({
   suggestion,
   query,
 }: SuggestionRowProps): ReactElement {
+  const { colors } = useTheme();
   const { searchWeb } = useSearchActions();
   const typedLength = suggestion.toLowerCase().startsWith(query.toLowerCase())
     ? query.length
@@ -23,9 +25,9 @@ export function SuggestionRow({
     <ListRow
       title={
         <>
-          <AppText color="onSurfaceVariant">
+          <Text style={{ color: colors.onSurfaceVariant }}>
             {suggestion.slice(0, typedLength)}
-          </AppText>
+          </Text>
           {suggestion.slice(typedLength)}
         </>
       }

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { pressButton, renderSearchApp } from '../../../../test/support/render';
 import { typeQuery } from '../../../../test/support/search';
 
@@ -6,6 +7,12 @@ test('the result of a sum can be copied', async () => {
   await typeQuery('18% * 240');
   await pressButton('Copy');
   expect(services.device.clipboardText).toBe('43.2');
+});
+
+test('an ambiguous number gets a message that shows the format', async () => {
+  await renderSearchApp();
+  await typeQuery('1,250*4');
+  expect(screen.getByText('Write numbers like 1000 or 1.5')).toBeOnTheScreen();
 });
 
 test.each([
