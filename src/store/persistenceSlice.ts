@@ -22,7 +22,7 @@ export const PERSISTED_SLICE_NAMES = [
   'settings',
 ] as const;
 
-/** What the user is told was damaged. */
+/** The kinds of record that the corruption notice can name. */
 export const RECORD_KINDS = ['widget', 'settings', 'history'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 

@@ -1,9 +1,9 @@
-import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { configsSlice } from './configsSlice';
 import { deviceSlice } from './deviceSlice';
-import { historyEntryAdded, historySlice } from './historySlice';
+import { historySlice } from './historySlice';
 import { loadSucceeded, persistenceSlice } from './persistenceSlice';
-import { recentUseAdded, recentUseSlice } from './recentUseSlice';
+import { recentUseSlice } from './recentUseSlice';
 import { settingsSlice } from './settingsSlice';
 
 const reduceSlices = combineSlices(
@@ -17,15 +17,6 @@ const reduceSlices = combineSlices(
 
 type State = ReturnType<typeof reduceSlices>;
 
-const isHistoryAddition = isAnyOf(historyEntryAdded, recentUseAdded);
-
-/** `action` was dispatched before the stored `historyEnabled` was known. */
-function replayAction(state: State, action: UnknownAction): State {
-  return isHistoryAddition(action) && !state.settings.historyEnabled
-    ? state
-    : reduceSlices(state, action);
-}
-
 /** Combines the slices, and replays earlier changes on newly loaded data. */
 export function rootReducer(
   state: State | undefined,
@@ -35,7 +26,7 @@ export function rootReducer(
   if (!state || !loadSucceeded.match(action)) {
     return nextState;
   }
-  return state.persistence.pendingActions.reduce(replayAction, {
+  return state.persistence.pendingActions.reduce(reduceSlices, {
     ...nextState,
     ...action.payload.slices,
   });

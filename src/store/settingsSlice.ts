@@ -20,10 +20,11 @@ export const DEFAULT_SETTINGS: AppSettings = {
   contactsPromptDismissed: false,
 };
 
-/** Applies while the user's choice is unknown, so that no query is sent against it. */
+/** Applies while the user's choices are unknown, so that no query is sent or stored against them. */
 export const FALLBACK_SETTINGS: AppSettings = {
   ...DEFAULT_SETTINGS,
   suggestionsEnabled: false,
+  historyEnabled: false,
 };
 
 export const settingsSlice = createSlice({

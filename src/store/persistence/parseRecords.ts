@@ -5,7 +5,7 @@ import { engineIdSchema, prefixSchema, themeModeSchema } from '../schemas';
 import { FALLBACK_SETTINGS } from '../settingsSlice';
 
 export interface ParsedRecord<Value> {
-  /** Whatever was valid in the record. */
+  /** The valid part of the record. */
   value: Value;
   isCorrupt: boolean;
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/storage';
 import { historyCleared, historyEntryRemoved } from '../historySlice';
 import { corruptionNoticeDismissed } from '../persistenceSlice';
-import { DEFAULT_SETTINGS, FALLBACK_SETTINGS } from '../settingsSlice';
+import { DEFAULT_SETTINGS } from '../settingsSlice';
 import { parseEntries } from './storageFormat';
 
 const CONFIG_KEY = Object.keys(records).find(key => key.startsWith('configs/'));
@@ -17,7 +17,7 @@ const PARTLY_CORRUPT_HISTORY = JSON.stringify([
   ...records.history,
 ]);
 
-const loadWith = (entries, configure) =>
+const loadStoreWith = (entries, configure) =>
   loadStore({ ...VERSION_1_ENTRIES, ...entries }, configure);
 const listQuarantinedTexts = entries =>
   Object.keys(entries)
@@ -35,7 +35,7 @@ describe('a corrupt config', () => {
   ])(
     'with %s moves to the quarantine, and the rest loads',
     async (_name, text) => {
-      const { store, getEntries } = await loadWith({ [CONFIG_KEY]: text });
+      const { store, getEntries } = await loadStoreWith({ [CONFIG_KEY]: text });
       expect(store.getState()).toMatchObject({
         configs: [{ style: 'lumen' }],
         history: records.history,
@@ -48,7 +48,7 @@ describe('a corrupt config', () => {
   );
 
   test('is not removed when its copy cannot be written', async () => {
-    const { getEntries } = await loadWith(
+    const { getEntries } = await loadStoreWith(
       { [CONFIG_KEY]: TRUNCATED_CONFIG },
       ({ storage }) => {
         storage.setMany = () => Promise.reject(new Error('Disk full'));
@@ -58,7 +58,7 @@ describe('a corrupt config', () => {
   });
 
   test('is reported on each launch until the notice is dismissed', async () => {
-    const { dispatchAndFlush, getEntries } = await loadWith({
+    const { dispatchAndFlush, getEntries } = await loadStoreWith({
       [CONFIG_KEY]: TRUNCATED_CONFIG,
     });
     expect((await loadState(getEntries())).persistence.corruptKinds).toEqual([
@@ -71,7 +71,7 @@ describe('a corrupt config', () => {
   });
 
   test('stays in the quarantine after a relaunch and "Clear history"', async () => {
-    const firstLaunch = await loadWith({ [CONFIG_KEY]: TRUNCATED_CONFIG });
+    const firstLaunch = await loadStoreWith({ [CONFIG_KEY]: TRUNCATED_CONFIG });
     const { dispatchAndFlush, getEntries } = await loadStore(
       firstLaunch.getEntries(),
     );
@@ -82,7 +82,7 @@ describe('a corrupt config', () => {
 
 describe('corrupt history', () => {
   test('loses only the invalid entry', async () => {
-    const { store, getEntries } = await loadWith({
+    const { store, getEntries } = await loadStoreWith({
       history: PARTLY_CORRUPT_HISTORY,
     });
     expect(store.getState().history).toEqual(records.history);
@@ -92,7 +92,7 @@ describe('corrupt history', () => {
   });
 
   test('leaves no search behind after "Clear history" on a later launch', async () => {
-    const firstLaunch = await loadWith({
+    const firstLaunch = await loadStoreWith({
       history: PARTLY_CORRUPT_HISTORY,
       recentUse: '[{"query":"secret',
     });
@@ -104,7 +104,7 @@ describe('corrupt history', () => {
   });
 
   test('keeps no copy of a search that the user removes', async () => {
-    const { dispatchAndFlush, getEntries } = await loadWith({
+    const { dispatchAndFlush, getEntries } = await loadStoreWith({
       history: PARTLY_CORRUPT_HISTORY,
     });
     await dispatchAndFlush(historyEntryRemoved(records.history[0].id));
@@ -116,7 +116,7 @@ describe('corrupt history', () => {
 
 describe('settings', () => {
   const { enginePrefixes } = records.settings;
-  const parseWith = fields =>
+  const parseSettingsWith = fields =>
     parseEntries({
       settings: JSON.stringify({ ...records.settings, ...fields }),
     });
@@ -129,6 +129,11 @@ describe('settings', () => {
       { suggestionsEnabled: false },
     ],
     [
+      'an invalid history switch',
+      { historyEnabled: 'no' },
+      { historyEnabled: false },
+    ],
+    [
       'an invalid prefix',
       { enginePrefixes: { ...enginePrefixes, google: 'G!' } },
       { enginePrefixes: { ...enginePrefixes, google: 'g' } },
@@ -139,23 +144,29 @@ describe('settings', () => {
       { enginePrefixes: DEFAULT_SETTINGS.enginePrefixes },
     ],
   ])('with %s keep the rest', (_name, storedFields, expectedFields) => {
-    const { slices, corruptKinds } = parseWith(storedFields);
+    const { slices, corruptKinds } = parseSettingsWith(storedFields);
     expect(slices.settings).toEqual({ ...records.settings, ...expectedFields });
     expect(corruptKinds).toEqual(['settings']);
   });
 
   test('with a missing field take its default and are not corrupt', () => {
-    expect(parseWith({ hiddenAppIds: undefined })).toMatchObject({
+    expect(parseSettingsWith({ hiddenAppIds: undefined })).toMatchObject({
       slices: { settings: { hiddenAppIds: [] } },
       corruptKinds: [],
     });
   });
 
   test.each(['{"appTheme', 'null', '[]', '7'])(
-    'stored as %s are reset with suggestions off',
+    'stored as %s are reset with suggestions and history off',
     text => {
       expect(parseEntries({ settings: text })).toMatchObject({
-        slices: { settings: FALLBACK_SETTINGS },
+        slices: {
+          settings: {
+            ...DEFAULT_SETTINGS,
+            suggestionsEnabled: false,
+            historyEnabled: false,
+          },
+        },
         corruptKinds: ['settings'],
       });
     },
@@ -163,7 +174,7 @@ describe('settings', () => {
 });
 
 test('an unreadable schema version is treated as the current one', async () => {
-  const { store, getEntries } = await loadWith({ schemaVersion: '{' });
+  const { store, getEntries } = await loadStoreWith({ schemaVersion: '{' });
   expect(store.getState().configs).toHaveLength(2);
   expect(getEntries()).toEqual(VERSION_1_ENTRIES);
 });

@@ -12,6 +12,7 @@ import { configDeleted, configSaved } from '../configsSlice';
 import { deviceStateRead } from '../deviceSlice';
 import { historyCleared, historyEntryAdded } from '../historySlice';
 import { retryRequested } from '../persistenceSlice';
+import { recordSearch } from '../searchThunks';
 import { selectIsLoading } from '../selectors';
 import {
   DEFAULT_SETTINGS,
@@ -118,7 +119,7 @@ describe('changes made while loading', () => {
     const { dispatchAndFlush, getEntries } = startStore({
       settings: JSON.stringify({ ...records.settings, historyEnabled: false }),
     });
-    await dispatchAndFlush(addSearch('early'));
+    await dispatchAndFlush(recordSearch('early', 'google'));
     expect(listQueries(getEntries())).toEqual([]);
   });
 
@@ -153,10 +154,13 @@ describe('a failed read', () => {
     expect(getEntries()).toEqual(VERSION_1_ENTRIES);
   });
 
-  test('leaves web suggestions off', async () => {
-    const { store } = await loadStore(undefined, failReads);
-    expect(store.getState().settings.suggestionsEnabled).toBe(false);
-  });
+  test.each(['suggestionsEnabled', 'historyEnabled'])(
+    'leaves %s off',
+    async field => {
+      const { store } = await loadStore(undefined, failReads);
+      expect(store.getState().settings[field]).toBe(false);
+    },
+  );
 
   test('keeps both the stored and the new configs after a retry', async () => {
     const { storage, dispatchAndFlush, getEntries } = await loadStore(

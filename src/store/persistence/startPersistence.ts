@@ -90,7 +90,7 @@ export function startPersistence(
     const savedState = await operation.catch(reportFailure);
     isBusy = false;
 
-    // Picks up the changes that were made meanwhile.
+    // Writes the changes that were dispatched during the operation.
     syncStorage();
     if (savedState) {
       onSaved(savedState);
