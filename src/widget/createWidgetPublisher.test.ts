@@ -19,6 +19,7 @@ function startPublisher() {
   publishState(LOADED_STATE);
   return {
     widgets: services.widgets,
+    foregroundChanges: services.phone.foregroundChanges,
     saveState: changes => publishState({ ...LOADED_STATE, ...changes }),
   };
 }
@@ -105,4 +106,26 @@ test('retries a failed write on the next save', async () => {
   await jest.runAllTimersAsync();
   saveState({ configs: [EDITED_CONFIG] });
   expect(widgets.snapshots.get('second').appearance.cornerRadius).toBe(4);
+});
+
+test('retries a failed write when the app leaves the foreground', async () => {
+  const { widgets, saveState, publishSnapshot, foregroundChanges } =
+    await startSettledPublisher();
+  publishSnapshot.mockRejectedValueOnce(new Error('No space left on device'));
+  saveState({ configs: [EDITED_CONFIG] });
+  await jest.runAllTimersAsync();
+  foregroundChanges.emit(false);
+  expect(widgets.snapshots.get('second').appearance.cornerRadius).toBe(4);
+});
+
+test('publishes loaded state when the app leaves the foreground before idle time', () => {
+  const { widgets, foregroundChanges } = startPublisher();
+  foregroundChanges.emit(false);
+  expect([...widgets.snapshots.keys()]).toEqual([null, 'first', 'second']);
+});
+
+test('keeps waiting for idle time when the app enters the foreground', () => {
+  const { widgets, foregroundChanges } = startPublisher();
+  foregroundChanges.emit(true);
+  expect(widgets.snapshots.size).toBe(0);
 });

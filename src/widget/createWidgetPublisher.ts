@@ -8,7 +8,7 @@ import {
   buildWidgetSnapshot,
 } from './buildWidgetSnapshot';
 
-/** One thing that Kotlin stores. It is published again when `revision` changes. */
+/** One record that Kotlin stores. It is published again when `revision` changes. */
 interface Publication {
   key: string;
   revision: unknown;
@@ -69,7 +69,7 @@ export function createWidgetPublisher(
     try {
       await publish();
     } catch (error) {
-      // The next save publishes it again.
+      // The next save or pause publishes it again.
       publishedRevisions.delete(key);
       reportError(services, error);
     }
@@ -85,6 +85,13 @@ export function createWidgetPublisher(
     }
   }
 
+  // A pause stops idle callbacks, and usually reveals the widgets.
+  services.device.onForegroundChange(isForeground => {
+    if (!isForeground) {
+      latestPublications?.forEach(publishIfChanged);
+    }
+  });
+
   return state => {
     const isFirstState = latestPublications === null;
     const publications = listPublications(state, services);
@@ -95,7 +102,7 @@ export function createWidgetPublisher(
     );
 
     if (isFirstState) {
-      // Loaded state differs only after an app update, so it must not delay typing.
+      // Loaded state differs only after an app update or a crash, so it must not delay typing.
       publishWhenIdle(publications);
     } else {
       // Idle callbacks stop when the app pauses, which often follows a save.
