@@ -3,7 +3,7 @@ import {
   convertElement,
   drawEllipse,
   drawRectangle,
-  normalisePathData,
+  normalizePathData,
 } from './pathData.mjs';
 
 const ICON_NODES = createRequire(import.meta.url)(
@@ -38,7 +38,7 @@ function drawIconPaths(iconName, color) {
 }
 
 function drawFilledPath(pathData, color) {
-  return `<path android:pathData="${normalisePathData(pathData)}" android:fillColor="${color}" />`;
+  return `<path android:pathData="${normalizePathData(pathData)}" android:fillColor="${color}" />`;
 }
 
 export function drawIcon(iconName) {

@@ -39,7 +39,7 @@ function splitArguments(command, argumentText) {
 }
 
 /** Writes out each repeated command and separates all arguments, including arc flags. */
-export function normalisePathData(pathData) {
+export function normalizePathData(pathData) {
   return [...pathData.matchAll(/([achlmqstvz])([^achlmqstvz]*)/gi)]
     .flatMap(([, command, argumentText]) => {
       if (command.toLowerCase() === 'z') {
@@ -82,5 +82,5 @@ const ELEMENT_CONVERTERS = {
 };
 
 export function convertElement(tagName, attributes) {
-  return normalisePathData(ELEMENT_CONVERTERS[tagName](attributes));
+  return normalizePathData(ELEMENT_CONVERTERS[tagName](attributes));
 }

@@ -22,7 +22,7 @@ export function createGenericObject(overrides = {}) {
   });
 }
 
-function withConstants(constants) {
+function createConstantsModule(constants) {
   return { getConstants: () => constants };
 }
 
@@ -31,9 +31,9 @@ function createOverrides({ setTimeout, clearTimeout }, reportError) {
   const scheduleIdleCallback = callback =>
     setTimeout(() => callback({ didTimeout: false, timeRemaining: () => 50 }));
   return {
-    AppState: withConstants({ initialAppState: 'active' }),
+    AppState: createConstantsModule({ initialAppState: 'active' }),
     Appearance: { getColorScheme: () => 'light' },
-    DeviceInfo: withConstants({
+    DeviceInfo: createConstantsModule({
       Dimensions: { window: DISPLAY, screen: DISPLAY },
     }),
     ExceptionsManager: {
@@ -61,8 +61,10 @@ function createOverrides({ setTimeout, clearTimeout }, reportError) {
         hasFocus: true,
       }),
     },
-    PlatformConstants: withConstants({ Version: 36 }),
-    SourceCode: withConstants({ scriptURL: 'assets://index.android.bundle' }),
+    PlatformConstants: createConstantsModule({ Version: 36 }),
+    SourceCode: createConstantsModule({
+      scriptURL: 'assets://index.android.bundle',
+    }),
   };
 }
 

@@ -28,8 +28,8 @@ function createClock() {
         scheduleTimer(() => callback(currentTime)),
       cancelAnimationFrame: cancelTimer,
     },
-    async advance(duration) {
-      for (; currentTime < duration; currentTime += FRAME_DURATION_MS) {
+    async advanceTo(endTime) {
+      for (; currentTime < endTime; currentTime += FRAME_DURATION_MS) {
         for (const [id, { callback, dueTime }] of [...pendingTimers]) {
           if (dueTime <= currentTime && cancelTimer(id)) {
             callback();
@@ -86,7 +86,7 @@ export async function openSearch({ code, modules }) {
     fabric: true,
     initialProps: {},
   });
-  await clock.advance(SIMULATED_DURATION_MS);
+  await clock.advanceTo(SIMULATED_DURATION_MS);
   process.off('unhandledRejection', reportError);
 
   return {

@@ -43,6 +43,6 @@ export interface WidgetsService {
   requestPin(configId: string, size: WidgetSize): Promise<boolean>;
   /** Buttons whose system action failed since the permissions last changed. */
   listFailedButtons(): Promise<ButtonKey[]>;
-  /** Forgets the apps that were launched from a widget. */
+  /** Deletes the record of apps that were launched from a widget. */
   clearAppLaunches(): void;
 }

@@ -51,7 +51,7 @@ export const EDGE_COLORS = ['#6CF5B0', '#6CC6FF', '#C79BFF'];
 export const WARNING_COLORS = { background: '#F5B64A', content: '#33270E' };
 
 /** Rounds to 8 bits a channel, so that contrast is measured on the drawn colour. */
-function quantise(color: Colord): Colord {
+function quantizeColor(color: Colord): Colord {
   return colord(color.toRgb());
 }
 
@@ -76,7 +76,7 @@ function deriveContainer(background: Colord, isLight: boolean): Colord {
 export function derivePalette(backgroundHex: string): WidgetPalette {
   const background = colord(backgroundHex);
   const isLight = background.contrast(BLACK) > background.contrast(WHITE);
-  const container = quantise(deriveContainer(background, isLight));
+  const container = quantizeColor(deriveContainer(background, isLight));
   const { h, s } = background.toHsl();
 
   const findReadableTone = (
@@ -84,7 +84,7 @@ export function derivePalette(backgroundHex: string): WidgetPalette {
     lightnesses: number[],
   ): Colord | undefined =>
     lightnesses
-      .map(l => quantise(colord({ h, s: Math.min(s, maxSaturation), l })))
+      .map(l => quantizeColor(colord({ h, s: Math.min(s, maxSaturation), l })))
       .find(tone => isReadable(tone, [background, container]));
 
   // Black or white reaches 4.58:1 on any colour.

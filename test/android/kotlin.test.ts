@@ -1,13 +1,17 @@
-import { describeRule, withKotlin, withSpec } from './rules/describeRule';
+import {
+  describeRule,
+  createProjectWithKotlin,
+  createProjectWithSpec,
+} from './rules/describeRule';
 import {
   findPendingIntentsWithoutMutability,
   findUnregisteredModules,
 } from './rules/kotlinRules';
 
-const seededSpec = withSpec(
+const seededSpec = createProjectWithSpec(
   "TurboModuleRegistry.getEnforcing<Spec>('PerchSeeded')",
 );
-const seededModule = withKotlin(
+const seededModule = createProjectWithKotlin(
   'class SeededModule : NativePerchSeededSpec(context)',
 );
 
@@ -16,13 +20,13 @@ describeRule(
   findPendingIntentsWithoutMutability,
   {
     'no flags': [
-      withKotlin(
+      createProjectWithKotlin(
         'val intent = PendingIntent.getActivity(context, 0, Intent(), 0)',
       ),
       'Seeded.kt',
     ],
     'a constant without the flag': [
-      withKotlin(
+      createProjectWithKotlin(
         `const val FLAGS = PendingIntent.FLAG_UPDATE_CURRENT
       const val UNUSED = PendingIntent.FLAG_IMMUTABLE
       val intent = PendingIntent.getBroadcast(context, 0, Intent(), FLAGS)`,

@@ -1,9 +1,9 @@
 import { MANIFEST_PATH, readAndroidProject } from './rules/androidProject';
 import {
   describeRule,
-  withComponent,
-  withKotlin,
-  withLibraryManifest,
+  createProjectWithComponent,
+  createProjectWithKotlin,
+  createProjectWithLibraryManifest,
 } from './rules/describeRule';
 import {
   findComponentsWithoutClass,
@@ -22,11 +22,11 @@ describeRule(
   findComponentsWithoutClass,
   {
     'an absent class': [
-      withComponent('<service android:name=".Absent" />'),
+      createProjectWithComponent('<service android:name=".Absent" />'),
       'Absent',
     ],
     'an activity declared as a service': [
-      withComponent('<service android:name=".MainActivity" />'),
+      createProjectWithComponent('<service android:name=".MainActivity" />'),
       'service app.perch.MainActivity',
     ],
   },
@@ -36,9 +36,14 @@ describeRule(
   'every component class is declared',
   findUndeclaredComponentClasses,
   {
-    'a receiver': [withKotlin('class Seeded : BroadcastReceiver()'), 'Seeded'],
+    'a receiver': [
+      createProjectWithKotlin('class Seeded : BroadcastReceiver()'),
+      'Seeded',
+    ],
     'an indirect subclass': [
-      withKotlin('abstract class Base : Service()\n\nclass Seeded : Base()'),
+      createProjectWithKotlin(
+        'abstract class Base : Service()\n\nclass Seeded : Base()',
+      ),
       'Seeded',
     ],
   },
@@ -49,7 +54,7 @@ describeRule(
   findFiltersWithoutExportedAttribute,
   {
     'a receiver': [
-      withComponent(
+      createProjectWithComponent(
         '<receiver android:name=".Seeded"><intent-filter /></receiver>',
       ),
       'Seeded',
@@ -59,7 +64,7 @@ describeRule(
 
 describeRule('provider authorities are unique', findDuplicateAuthorities, {
   "the web view's authority": [
-    withLibraryManifest(
+    createProjectWithLibraryManifest(
       '<provider android:name=".Files" android:authorities="${applicationId}.fileprovider" />',
     ),
     'fileprovider',
@@ -71,7 +76,7 @@ describeRule(
   findMissingForegroundPermissions,
   {
     dataSync: [
-      withComponent(
+      createProjectWithComponent(
         '<service android:name=".Seeded" android:foregroundServiceType="microphone|dataSync" />',
       ),
       'FOREGROUND_SERVICE_DATA_SYNC',
@@ -84,7 +89,7 @@ describeRule(
   findUndeclaredKotlinPermissions,
   {
     CALL_PHONE: [
-      withKotlin('val name = Manifest.permission.CALL_PHONE'),
+      createProjectWithKotlin('val name = Manifest.permission.CALL_PHONE'),
       'CALL_PHONE',
     ],
   },
@@ -95,7 +100,7 @@ describeRule(
   findPermissionDifferences,
   {
     "a library's permission": [
-      withLibraryManifest(
+      createProjectWithLibraryManifest(
         '<uses-permission android:name="android.permission.READ_SMS" />',
       ),
       'not allowed: READ_SMS',
@@ -108,13 +113,13 @@ describeRule(
   findExportedComponentDifferences,
   {
     "the app's receiver": [
-      withComponent(
+      createProjectWithComponent(
         '<receiver android:name=".Seeded" android:exported="true" />',
       ),
       'not allowed: app.perch.Seeded',
     ],
     "a library's service": [
-      withLibraryManifest(
+      createProjectWithLibraryManifest(
         '<service android:name=".Seeded" android:exported="true" />',
       ),
       'not allowed: com.library.Seeded',

@@ -1,8 +1,8 @@
 import {
   describeRule,
-  withFile,
-  withKotlin,
-  withValues,
+  createProjectWithFile,
+  createProjectWithKotlin,
+  createProjectWithValues,
 } from './rules/describeRule';
 import {
   findDuplicateResources,
@@ -14,60 +14,77 @@ import {
   findValuesWithoutDefault,
 } from './rules/resourceRules';
 
-const withLayout = xml => withFile('res/layout/seeded.xml', xml);
+const withLayout = xml => createProjectWithFile('res/layout/seeded.xml', xml);
 
 describeRule('XML is well-formed', findMalformedXml, {
-  'an unclosed tag': [withValues('<string name="a">'), 'seeded.xml'],
-  'a bare ampersand': [withValues('<string name="a">A & B</string>'), '&'],
-  'a double hyphen in a comment': [withValues('<!-- a -- b -->'), 'comment'],
+  'an unclosed tag': [
+    createProjectWithValues('<string name="a">'),
+    'seeded.xml',
+  ],
+  'a bare ampersand': [
+    createProjectWithValues('<string name="a">A & B</string>'),
+    '&',
+  ],
+  'a double hyphen in a comment': [
+    createProjectWithValues('<!-- a -- b -->'),
+    'comment',
+  ],
   'an unbound prefix': [withLayout('<TextView tools:text="a" />'), 'tools'],
 });
 
 describeRule('resource file names are valid', findInvalidFileNames, {
   'a hyphen': [
-    withFile('res/drawable/skip-next.xml', '<vector />'),
+    createProjectWithFile('res/drawable/skip-next.xml', '<vector />'),
     'skip-next',
   ],
 });
 
 describeRule('every referenced resource exists', findMissingResources, {
   'a string in Kotlin': [
-    withKotlin('val id = R.string.absent'),
+    createProjectWithKotlin('val id = R.string.absent'),
     'string/absent',
   ],
-  'the wrong type': [withKotlin('val id = R.id.app_name'), 'id/app_name'],
+  'the wrong type': [
+    createProjectWithKotlin('val id = R.id.app_name'),
+    'id/app_name',
+  ],
   'a drawable in an attribute': [
     withLayout('<ImageView android:src="@drawable/absent" />'),
     'drawable/absent',
   ],
   'a colour in a value': [
-    withValues('<color name="a">@color/absent</color>'),
+    createProjectWithValues('<color name="a">@color/absent</color>'),
     'color/absent',
   ],
   'an implicit parent style': [
-    withValues('<style name="Absent.Child" />'),
+    createProjectWithValues('<style name="Absent.Child" />'),
     'style/Absent',
   ],
 });
 
 describeRule('resource names are unique', findDuplicateResources, {
   'a string declared in two files': [
-    withValues('<string name="app_name">Other</string>'),
+    createProjectWithValues('<string name="app_name">Other</string>'),
     'string/app_name',
   ],
 });
 
 describeRule('every qualified value has a default', findValuesWithoutDefault, {
   'a colour for API 31 only': [
-    withValues('<color name="seeded">#000</color>', 'values-v31'),
+    createProjectWithValues('<color name="seeded">#000</color>', 'values-v31'),
     'color/seeded',
   ],
 });
 
 describeRule('apostrophes are escaped', findUnescapedApostrophes, {
-  'a string': [withValues(`<string name="a">Can't</string>`), "Can't"],
+  'a string': [
+    createProjectWithValues(`<string name="a">Can't</string>`),
+    "Can't",
+  ],
   'a plural': [
-    withValues(`<plurals name="a"><item quantity="one">It's</item></plurals>`),
+    createProjectWithValues(
+      `<plurals name="a"><item quantity="one">It's</item></plurals>`,
+    ),
     "It's",
   ],
 });

@@ -30,7 +30,7 @@ const UNIONS = statements
   ]);
 
 /** Reduces a type of either language to a form that the other one shares. */
-function normaliseType(type) {
+function normalizeType(type) {
   return type
     .replace(/ \| null$/, '?')
     .replace(/^(\w+)\[\]$/, 'List<$1>')
@@ -59,12 +59,12 @@ describe.each(INTERFACES)('%s', (interfaceName, fields) => {
         const isColor = KOTLIN_SOURCE.includes(
           `Color.parseColor(json.getString("${name}"))`,
         );
-        return `${name}: ${isColor ? 'string' : normaliseType(type)}`;
+        return `${name}: ${isColor ? 'string' : normalizeType(type)}`;
       },
     );
 
     expect(kotlinFields).toEqual(
-      fields.map(({ name, type }) => `${name}: ${normaliseType(type)}`),
+      fields.map(({ name, type }) => `${name}: ${normalizeType(type)}`),
     );
   });
 

@@ -35,7 +35,7 @@ export function usePlayback(): [Playback | null, PlaybackControls] {
         showToast(t('recorder.errors.play'));
       });
     };
-    const stop = (): void => {
+    const stopPlayback = (): void => {
       setPlayback(null);
       watchCall(player.stop());
     };
@@ -45,7 +45,7 @@ export function usePlayback(): [Playback | null, PlaybackControls] {
         watchCall(
           player.start(fileUri, {
             onProgress: positionMs => updatePlayback({ positionMs }),
-            onEnd: stop,
+            onEnd: stopPlayback,
           }),
         );
       },
@@ -57,7 +57,7 @@ export function usePlayback(): [Playback | null, PlaybackControls] {
         updatePlayback({ positionMs });
         watchCall(player.seek(positionMs));
       },
-      stop,
+      stop: stopPlayback,
     };
   }, [player, showToast, t]);
 

@@ -2,7 +2,7 @@ import NativePerchPrivateBrowsing from '../../specs/NativePerchPrivateBrowsing';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { PrivateBrowsingService } from '../privateBrowsing';
 
-/** Operations run in call order, so that a late clean-up cannot wipe the next session. */
+/** Operations run in call order, so that a late clean-up cannot clear the next session's data. */
 const enqueueOperation = createSerialQueue();
 
 export const androidPrivateBrowsing: PrivateBrowsingService = {

@@ -8,30 +8,39 @@ import {
 const project = readAndroidProject();
 
 /** An in-memory copy of the project with `text` at `filePath`. */
-export function withFile(filePath: string, text: string): AndroidProject {
+export function createProjectWithFile(
+  filePath: string,
+  text: string,
+): AndroidProject {
   return { ...project, files: { ...project.files, [filePath]: text } };
 }
 
-export function withKotlin(code: string): AndroidProject {
-  return withFile('java/Seeded.kt', `package app.perch\n\n${code}\n`);
+export function createProjectWithKotlin(code: string): AndroidProject {
+  return createProjectWithFile(
+    'java/Seeded.kt',
+    `package app.perch\n\n${code}\n`,
+  );
 }
 
-export function withValues(xml: string, directory = 'values'): AndroidProject {
-  return withFile(
+export function createProjectWithValues(
+  xml: string,
+  directory = 'values',
+): AndroidProject {
+  return createProjectWithFile(
     `res/${directory}/seeded.xml`,
     `<resources>${xml}</resources>`,
   );
 }
 
-export function withComponent(xml: string): AndroidProject {
+export function createProjectWithComponent(xml: string): AndroidProject {
   const manifest = project.files[MANIFEST_PATH];
-  return withFile(
+  return createProjectWithFile(
     MANIFEST_PATH,
     manifest.replace('</application>', `${xml}$&`),
   );
 }
 
-export function withLibraryManifest(xml: string): AndroidProject {
+export function createProjectWithLibraryManifest(xml: string): AndroidProject {
   const manifest = `<manifest package="com.library">${xml}</manifest>`;
   return {
     ...project,
@@ -39,7 +48,7 @@ export function withLibraryManifest(xml: string): AndroidProject {
   };
 }
 
-export function withSpec(text: string): AndroidProject {
+export function createProjectWithSpec(text: string): AndroidProject {
   return { ...project, specs: [...project.specs, text] };
 }
 
