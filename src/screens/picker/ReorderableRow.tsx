@@ -57,5 +57,6 @@ export function ReorderableRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  lifted: { zIndex: 1, boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' },
+  // Not zIndex: Fabric applies that by reinserting views, which cancels the drag gesture.
+  lifted: { elevation: 6 },
 });
