@@ -47,6 +47,19 @@ test('returns to Home on Back, then leaves Back to Android', async () => {
   expect(services.device.pressBack()).toBe(false);
 });
 
+test('leaves Back to Android after a render error in the editor', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await renderApp();
+  await pressButton('New widget');
+  services.views.Gradient = () => {
+    throw new Error('Render failed');
+  };
+  await pressControl('radio', 'Lumen');
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(services.device.pressBack()).toBe(false);
+});
+
 test('ignores Back while the search window is in front', async () => {
   const { services } = await renderApp();
   await pressButton('New widget');

@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { LoadingIndicator } from '../components/LoadingIndicator';
 import { WindowShell } from '../components/root/WindowShell';
+import { Screen } from '../components/Screen';
 import { useSearchWindowState } from '../hooks/useSearchWindowState';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsLoading } from '../store/selectors';
@@ -23,11 +24,13 @@ export function MainWindow(): ReactElement {
       onUnhandledBack={canGoBack ? navigationRef.goBack : undefined}
     >
       {isLoading ? (
-        <LoadingIndicator />
+        <Screen>
+          <LoadingIndicator />
+        </Screen>
       ) : (
         <RootNavigator
           navigationRef={navigationRef}
-          onRouteChange={() => setCanGoBack(navigationRef.canGoBack())}
+          onCanGoBackChange={setCanGoBack}
         />
       )}
     </WindowShell>

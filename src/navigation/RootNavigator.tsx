@@ -1,9 +1,9 @@
 import {
   NavigationContainer,
-  type NavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { createNavigationTheme } from './createNavigationTheme';
 import { EditorNavigator } from './EditorNavigator';
@@ -13,22 +13,25 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 interface RootNavigatorProps {
-  navigationRef: Ref<NavigationContainerRef<RootRoutes>>;
-  onRouteChange: () => void;
+  navigationRef: NavigationContainerRefWithCurrent<RootRoutes>;
+  onCanGoBackChange: (canGoBack: boolean) => void;
 }
 
 export function RootNavigator({
   navigationRef,
-  onRouteChange,
+  onCanGoBackChange,
 }: RootNavigatorProps): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  // The recovery screen replaces the navigator, and Back must then leave the app.
+  useEffect(() => () => onCanGoBackChange(false), [onCanGoBackChange]);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={onRouteChange}
-      onStateChange={onRouteChange}
+      onStateChange={() => onCanGoBackChange(navigationRef.canGoBack())}
     >
       <Stack.Navigator
         screenOptions={{
