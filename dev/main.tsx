@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { createRoot } from 'react-dom/client';
 import { createRuntime } from '../src/runtime';
 import { waitUntilLoaded } from '../src/store/waitUntilLoaded';
@@ -10,6 +11,7 @@ import { seedWidgets } from './sample/widgets';
 
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
+  document.body.dataset.time = format(new Date(), 'HH:mm');
   if (options.fontScale !== 1) {
     emulateFontScale(options.fontScale);
   }

@@ -57,14 +57,14 @@ body::before,
 body::after {
   position: fixed;
   z-index: 1;
+  color-scheme: light dark;
+  color: light-dark(#121513, white);
   pointer-events: none;
-  mix-blend-mode: difference;
 }
 
 body::before {
-  content: '9:41' / '';
+  content: attr(data-time) / '';
   inset: 0 auto auto 28px;
-  color: white;
   font: 13px/28px Inter-SemiBold;
 }
 
@@ -73,5 +73,5 @@ body::after {
   inset: auto calc(50% - 54px) 10px;
   height: 4px;
   border-radius: 2px;
-  background: white;
+  background: currentColor;
 }

@@ -1,3 +1,5 @@
+import { showKeyboard } from '../../test/browser/preview.mjs';
+
 function dispatchAction(page, type, payload) {
   return page.evaluate(action => window.perch.runtime.store.dispatch(action), {
     type,
@@ -14,12 +16,6 @@ function createScene(name, prepare = () => {}, switches = '') {
     name,
     query: `start=app&${switches}`,
     async prepare(page) {
-      // The phone's entry point passes none of these providers.
-      await page.evaluate(() => {
-        delete window.perch.services.AdSlot;
-        delete window.perch.services.analytics;
-        delete window.perch.services.crashReporter;
-      });
       await page.getByRole('tab', { name: 'Settings' }).click();
       await prepare(page);
     },
@@ -30,6 +26,7 @@ async function typePrefix(page, text) {
   await pressButton(page, 'Engine prefixes');
   await pressButton(page, 'Startpage');
   await page.getByRole('textbox', { name: 'Prefix' }).fill(text);
+  await showKeyboard(page);
 }
 
 export const scenes = [
@@ -40,6 +37,14 @@ export const scenes = [
       page
         .getByRole('button', { name: 'Privacy' })
         .evaluate(row => row.scrollIntoView({ block: 'center' })),
+    'fresh',
+  ),
+  createScene(
+    'sources-denied',
+    page =>
+      page
+        .getByRole('switch', { name: 'Apps' })
+        .evaluate(row => row.scrollIntoView()),
     'fresh',
   ),
   createScene('widget-engines', async page => {

@@ -1,3 +1,10 @@
+import { showKeyboard } from '../../test/browser/preview.mjs';
+
+const LONG_NAMES = [
+  'Weekday mornings on the 7:42 to Waterloo',
+  'شريط البحث للعمل والسفر والموسيقى',
+];
+
 const pressButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).click();
 const selectTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -27,6 +34,23 @@ async function openActions(page) {
     .getByRole('button', { name: /^More for/ })
     .first()
     .click();
+}
+
+function saveLongNames(page) {
+  return page.evaluate(names => {
+    const { store } = window.perch.runtime;
+    names.forEach((name, index) =>
+      store.dispatch({
+        type: 'configs/configSaved',
+        payload: { ...store.getState().configs[index], name },
+      }),
+    );
+  }, LONG_NAMES);
+}
+
+async function typeWithKeyboard(page, label, text) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await showKeyboard(page);
 }
 
 function createScene(name, switches, prepare) {
@@ -90,7 +114,7 @@ export const scenes = [
   createScene('picker-link', '', async page => {
     await openPicker(page, 'Search');
     await pressButton(page, 'URL or query');
-    await page.getByLabel('Web address or search').fill('bbc.co.uk/weather');
+    await typeWithKeyboard(page, 'Web address or search', 'bbc.co.uk/weather');
   }),
   createScene('picker-phone', '', async page => {
     await openPicker(page, 'Navigation');
@@ -101,6 +125,58 @@ export const scenes = [
   createScene('picker-app', '', async page => {
     await openPicker(page, 'Navigation');
     await pressButton(page, 'Open an app');
+  }),
+  createScene('picker-phone-keyboard', '', async page => {
+    await openPicker(page, 'Navigation');
+    await pressButton(page, 'Speed dial');
+    await typeWithKeyboard(page, 'Phone number', '+44 7700 900123');
+  }),
+  createScene('picker-app-keyboard', '', async page => {
+    await openPicker(page, 'Navigation');
+    await pressButton(page, 'Open an app');
+    await typeWithKeyboard(page, 'Find an app', 'ca');
+  }),
+  createScene('picker-right-to-left', '', async page => {
+    await openPicker(page, 'Search');
+    await pressButton(page, 'URL or query');
+    await page.getByLabel('Web address or search').fill(LONG_NAMES[1]);
+    await pressButton(page, 'Add button');
+    await scrollTo(findHeading(page, 'On your bar'));
+  }),
+  createScene('editor-name-keyboard', '', async page => {
+    await useTemplate(page, 'Music deck');
+    await typeWithKeyboard(page, 'Name', LONG_NAMES[0]);
+  }),
+  createScene('editor-hex-keyboard', '', async page => {
+    await pressButton(page, 'New widget');
+    await typeWithKeyboard(page, 'Hex colour', '#1F9D62');
+  }),
+  createScene('editor-engines', '', async page => {
+    await pressButton(page, 'New widget');
+    await pressButton(page, /^Search engine/);
+  }),
+  createScene('home-long-names', '', saveLongNames),
+  createScene('home-delete', '', async page => {
+    await saveLongNames(page);
+    await openActions(page);
+    await pressButton(page, 'Delete');
+  }),
+  createScene('loading', '', page =>
+    page.evaluate(() => {
+      const { store } = window.perch.runtime;
+      store.replaceReducer(state => ({
+        ...state,
+        persistence: { ...state.persistence, loadStatus: 'loading' },
+      }));
+    }),
+  ),
+  createScene('recovery', '', async page => {
+    await page.evaluate(() => {
+      window.perch.services.views.Gradient = () => {
+        throw new Error('Render failed');
+      };
+    });
+    await pressButton(page, 'New widget');
   }),
   createScene('home-actions', '', openActions),
   createScene('pin-offer', 'fresh', async page => {

@@ -22,7 +22,7 @@ function findChromium() {
 }
 
 /** Builds the preview, serves it on a free loopback port and starts Chromium. */
-export async function startPreview() {
+export async function startPreview({ chromiumArgs = [] } = {}) {
   const outDir = await mkdtemp(path.join(tmpdir(), 'perch-preview-'));
   const viteConfig = {
     configFile: 'dev/vite.config.mts',
@@ -34,7 +34,7 @@ export async function startPreview() {
   const server = await preview(viteConfig);
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-quic'],
+    args: ['--disable-quic', ...chromiumArgs],
   });
 
   return {
