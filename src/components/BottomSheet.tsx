@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -28,8 +29,9 @@ import { SheetRegistryContext } from './root/SheetHost';
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 0.6;
-const MIN_TOP_GAP = 24;
-const MIN_HEIGHT_FOR_ILLUSTRATION = 560;
+const MIN_TOP_GAP = 12;
+/** A shorter window, measured in text size, gives its height to the content. */
+const MIN_REGULAR_HEIGHT = 560;
 
 interface BottomSheetProps {
   title: string;
@@ -58,7 +60,9 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width, height: windowHeight, fontScale } = useWindowDimensions();
+  const isCompact = windowHeight / fontScale < MIN_REGULAR_HEIGHT;
+  const hasFooterRow = isCompact && width > windowHeight;
   const startSpring = useSpring();
   const registerSheet = useRequiredContext(
     SheetRegistryContext,
@@ -66,7 +70,12 @@ export function BottomSheet({
   );
   const [offset] = useState(() => new Animated.Value(windowHeight));
 
-  useBackAction(onClose);
+  const dismissSheet = useCallback(
+    () => startSpring(offset, windowHeight, onClose),
+    [offset, onClose, startSpring, windowHeight],
+  );
+
+  useBackAction(dismissSheet);
   useEffect(() => {
     Keyboard.dismiss();
     return registerSheet();
@@ -80,14 +89,14 @@ export function BottomSheet({
           offset.setValue(Math.max(0, dy)),
         onPanResponderRelease: (_event, { dy, vy }) => {
           if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) {
-            startSpring(offset, windowHeight, onClose);
+            dismissSheet();
           } else {
             startSpring(offset, 0);
           }
         },
         onPanResponderTerminate: () => startSpring(offset, 0),
       }),
-    [offset, onClose, startSpring, windowHeight],
+    [dismissSheet, offset, startSpring],
   );
   const scrimOpacity = offset.interpolate({
     inputRange: [0, windowHeight],
@@ -115,7 +124,7 @@ export function BottomSheet({
           <Pressable
             role="button"
             aria-label={t('common.close')}
-            onPress={onClose}
+            onPress={dismissSheet}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
@@ -127,7 +136,7 @@ export function BottomSheet({
             styles.sheet,
             {
               backgroundColor: colors.surface,
-              paddingBottom: insets.bottom + SCREEN_MARGIN,
+              paddingBottom: insets.bottom,
               transform: [{ translateY: offset }],
             },
           ]}
@@ -136,7 +145,7 @@ export function BottomSheet({
             <View
               style={[styles.handle, { backgroundColor: colors.outline }]}
             />
-            {windowHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && illustration}
+            {!isCompact && illustration}
             <AppText
               role="heading"
               variant="header"
@@ -151,14 +160,18 @@ export function BottomSheet({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.body}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, styles.scrollContent]}
             >
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && (
+            <View style={[styles.footer, hasFooterRow && styles.footerRow]}>
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </View>
     </Portal>
@@ -184,9 +197,7 @@ const styles = StyleSheet.create({
   title: { textAlign: 'center' },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
-  footer: {
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SCREEN_MARGIN,
-  },
+  scrollContent: { paddingBottom: 12 },
+  footer: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 8 },
+  footerRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
 });

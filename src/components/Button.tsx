@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { MIN_TOUCH_SIZE, PILL_RADIUS, type ColorName } from '../theme/theme';
+import { MIN_TOUCH_SIZE, type ColorName } from '../theme/theme';
 import type { IconName } from '../types/icon';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -52,6 +52,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={content}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 20,
     paddingVertical: 6,
-    borderRadius: PILL_RADIUS,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
   compact: { minHeight: COMPACT_HEIGHT, gap: 6, paddingHorizontal: 14 },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -37,7 +37,7 @@ export function EngineSheet({
 
   return (
     <BottomSheet title={t('common.engines.title')} onClose={onClose}>
-      <View role="radiogroup">
+      <View role="radiogroup" collapsable={false}>
         {ENGINE_IDS.map(engineId => {
           const { name, privateFocused } = ENGINES[engineId];
           const isSelected = engineId === selectedEngineId;
@@ -63,14 +63,14 @@ export function EngineSheet({
                 subtitle={limits}
                 leading={<EngineBadge engineId={engineId} />}
                 trailing={
-                  <>
+                  <View style={styles.details}>
                     {privateFocused && (
                       <Icon name="shield-check" size={18} color="primary" />
                     )}
                     <View style={styles.prefix}>
                       <Badge label={`!${prefixes[engineId]}`} />
                     </View>
-                  </>
+                  </View>
                 }
                 onPress={() => {
                   onClose();
@@ -93,7 +93,8 @@ export function EngineSheet({
 
 const styles = StyleSheet.create({
   option: { borderRadius: 16 },
-  prefix: { minWidth: 52, alignItems: 'flex-end' },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  prefix: { minWidth: 60, alignItems: 'flex-end' },
   legend: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,9 @@ import { ROW_HEIGHT, type ColorName } from '../theme/theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** 28 dp, as API 34 draws body text at 200%. A larger size splits long words. */
+const MAX_TITLE_SCALE = 1.75;
+
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: ReactNode;
   subtitle?: ReactNode;
@@ -34,6 +37,7 @@ export function ListRow({
       <View style={styles.text}>
         <AppText
           color={titleColor}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           numberOfLines={maxLineCount}
           style={styles.line}
         >

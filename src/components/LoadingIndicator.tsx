@@ -9,7 +9,7 @@ export function LoadingIndicator(): ReactElement {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.primary}
       style={styles.indicator}

@@ -25,6 +25,7 @@ export function Note({
   return (
     <View
       aria-live="polite"
+      collapsable={false}
       style={[styles.note, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={18} color={content} />

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderComponent } from '../../test/support/render';
+import {
+  pressBack,
+  pressButton,
+  renderComponent,
+} from '../../test/support/render';
 import { PermissionSheet } from './PermissionSheet';
 
 async function renderSheet(permission, { answer = 'granted', phone } = {}) {
@@ -53,6 +57,6 @@ test('reports a settings page that the phone lacks', async () => {
 
 test('closes on Back', async () => {
   const { onClose, services } = await renderSheet('contacts');
-  services.device.pressBack();
+  await pressBack(services);
   expect(onClose).toHaveBeenCalledTimes(1);
 });

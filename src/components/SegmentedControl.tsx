@@ -30,6 +30,7 @@ export function SegmentedControl<Option extends string>({
     <View
       role="radiogroup"
       aria-label={label}
+      collapsable={false}
       style={[styles.control, { backgroundColor: colors.surfaceVariant }]}
     >
       {options.map(option => (

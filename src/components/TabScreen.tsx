@@ -1,10 +1,11 @@
-import { Suspense, type ReactElement, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../hooks/useRuntime';
 import { SCREEN_MARGIN } from '../theme/theme';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { StorageNotice } from './StorageNotice';
 
 /** The height that the floating tab bar covers, with its margins. */
 const TAB_BAR_CLEARANCE = 104;
@@ -27,14 +28,20 @@ export function TabScreen({
   return (
     <Screen extendsToBottom>
       <ScreenHeader title={title}>{headerActions}</ScreenHeader>
-      <Suspense>
-        <BottomFade fadeHeight={fadeHeight}>
-          {children({
-            paddingHorizontal: SCREEN_MARGIN,
-            paddingBottom: fadeHeight,
-          })}
-        </BottomFade>
-      </Suspense>
+      {/* Outside the list, so that a failed write is seen at any scroll offset. */}
+      <View style={styles.notice}>
+        <StorageNotice />
+      </View>
+      <BottomFade fadeHeight={fadeHeight}>
+        {children({
+          paddingHorizontal: SCREEN_MARGIN,
+          paddingBottom: fadeHeight,
+        })}
+      </BottomFade>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -69,15 +69,11 @@ export function TextField({
         {trailing}
       </View>
       {!!error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="error"
-          style={styles.caption}
-        >
-          {error}
-        </AppText>
+        <View accessible role="alert" aria-live="polite">
+          <AppText variant="caption" color="error" style={styles.caption}>
+            {error}
+          </AppText>
+        </View>
       )}
     </View>
   );

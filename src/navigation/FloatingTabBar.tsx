@@ -24,6 +24,7 @@ export function FloatingTabBar({
   return (
     <View
       role="tablist"
+      collapsable={false}
       style={[
         styles.bar,
         {

@@ -40,7 +40,10 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
           key={toast.id}
           visible
           duration={DURATION_MS}
+          maxFontSizeMultiplier={1.5}
           action={toast.action}
+          // A plain message leaves the controls beneath it usable.
+          pointerEvents={toast.action ? 'box-none' : 'none'}
           onDismiss={() => setToast(null)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}

@@ -38,6 +38,7 @@ export function BrowserError({
   return (
     <View
       aria-live="polite"
+      collapsable={false}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
     >
       <EmptyState

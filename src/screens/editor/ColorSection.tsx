@@ -37,6 +37,7 @@ export function ColorSection(): ReactElement {
         <View style={styles.picker}>
           <View
             role="radiogroup"
+            collapsable={false}
             aria-label={t('editor.colour.title')}
             style={styles.swatches}
           >
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 8,
   },
-  hexField: { flexGrow: 1, flexShrink: 1 },
-  mixButton: { minHeight: 50, borderRadius: 14 },
+  // The button grows only when large text wraps it onto its own line.
+  hexField: { flexGrow: 100, flexShrink: 1 },
+  mixButton: { flexGrow: 1, minHeight: 50, borderRadius: 14 },
 });

@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { PermissionSheet } from '../../components/PermissionSheet';
+import { RowLink } from '../../components/RowLink';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Touchable } from '../../components/Touchable';
 import { useHasPermission } from '../../hooks/useHasPermission';
-import { MIN_TOUCH_SIZE } from '../../theme/theme';
 import { RowNote } from './RowNote';
 import { useDraftField } from './useDraft';
 import { formatSize, getTwoRowSize } from './widgetSizes';
@@ -33,11 +30,10 @@ export function RecentAppsRow(): ReactElement {
         onChange={setIsOn}
       />
       {isOn && !hasUsageAccess && (
-        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.link}>
-          <AppText variant="label" color="primary">
-            {t('editor.recentApps.usageAccess')}
-          </AppText>
-        </Touchable>
+        <RowLink
+          label={t('editor.recentApps.usageAccess')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isOn && size !== twoRowSize && (
         <RowNote
@@ -60,13 +56,3 @@ export function RecentAppsRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingStart: 66,
-    paddingEnd: 14,
-    paddingBottom: 8,
-  },
-});

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -31,22 +31,23 @@ export function SliderRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Gradient } = useServices().views;
+  const valueText = unit ? t(`editor.units.${unit}`, { value }) : `${value}`;
   return (
     <View>
       <View aria-hidden style={styles.heading}>
         <AppText style={styles.label}>{label}</AppText>
         <AppText color="onSurfaceVariant" style={styles.value}>
-          {unit ? t(`editor.units.${unit}`, { value }) : value}
+          {valueText}
         </AppText>
       </View>
       <View>
         {trackColors && (
-          <Suspense>
-            <Gradient colors={trackColors} angle={90} style={styles.gradient} />
-          </Suspense>
+          <Gradient colors={trackColors} angle={90} style={styles.gradient} />
         )}
         <Slider
           accessibilityLabel={label}
+          // TalkBack otherwise reads only a percentage of the track.
+          accessibilityValue={{ text: valueText }}
           value={value}
           maximumValue={maxValue}
           step={1}

@@ -26,7 +26,12 @@ export function FirstWidgetPrompt({
         <HomeScreenIllustration />
       </View>
       <View style={[styles.actions, hasTwoColumns && styles.column]}>
-        <AppText role="heading" variant="header" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {t('home.empty')}
         </AppText>
         <Button
@@ -44,6 +49,6 @@ const styles = StyleSheet.create({
   prompt: { gap: 24 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 0 },
   column: { flex: 1 },
-  actions: { gap: 8, paddingHorizontal: 20 },
+  actions: { gap: 8, paddingHorizontal: 12 },
   title: { marginBottom: 12, textAlign: 'center' },
 });

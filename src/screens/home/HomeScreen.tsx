@@ -10,14 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { AdBanner } from '../../components/AdBanner';
 import { IconButton } from '../../components/IconButton';
-import { StorageNotice } from '../../components/StorageNotice';
 import { TabScreen } from '../../components/TabScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import type { TabProps } from '../../navigation/routes';
 import { configSaved } from '../../store/configsSlice';
-import { SCREEN_MARGIN } from '../../theme/theme';
 import type { WidgetConfig } from '../../types/widget';
 import { reportError } from '../../utils/telemetry';
 import { ConfigActionsSheet } from './ConfigActionsSheet';
@@ -119,36 +117,31 @@ export function HomeScreen({
         }
       >
         {contentStyle => (
-          <View style={styles.body}>
-            <View style={styles.notice}>
-              <StorageNotice />
-            </View>
-            <PreviewList
-              ref={listRef}
-              data={configs}
-              contentContainerStyle={contentStyle}
-              ListHeaderComponent={
-                <View style={styles.header}>
-                  {isFirstRun ? (
-                    <FirstWidgetPrompt onPinDefaultBar={pinDefaultBar}>
-                      {createButtons}
-                    </FirstWidgetPrompt>
-                  ) : (
-                    createButtons
-                  )}
-                  <AdBanner placement="home" />
-                </View>
-              }
-              renderCard={config => (
-                <ConfigCard
-                  config={config}
-                  onEdit={openEditor}
-                  onPin={pinConfig}
-                  onShowActions={showActions}
-                />
-              )}
-            />
-          </View>
+          <PreviewList
+            ref={listRef}
+            data={configs}
+            contentContainerStyle={contentStyle}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                {isFirstRun ? (
+                  <FirstWidgetPrompt onPinDefaultBar={pinDefaultBar}>
+                    {createButtons}
+                  </FirstWidgetPrompt>
+                ) : (
+                  createButtons
+                )}
+                <AdBanner placement="home" />
+              </View>
+            }
+            renderCard={config => (
+              <ConfigCard
+                config={config}
+                onEdit={openEditor}
+                onPin={pinConfig}
+                onShowActions={showActions}
+              />
+            )}
+          />
         )}
       </TabScreen>
       {savedConfig && (
@@ -179,7 +172,5 @@ export function HomeScreen({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  notice: { paddingHorizontal: SCREEN_MARGIN },
   header: { gap: 12, paddingTop: 4, paddingBottom: 16 },
 });

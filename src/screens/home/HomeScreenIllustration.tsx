@@ -4,8 +4,10 @@ import { Card } from '../../components/Card';
 import { ConfigPreview } from '../../components/widgetPreview/ConfigPreview';
 import { useSampleConfig } from './useSampleConfig';
 
-const WINDOW_HEIGHT_SHARE = 0.35;
-const MIN_HEIGHT = 190;
+/** The header, prompt, buttons and tab bar, which fit below without scrolling. */
+const RESERVED_HEIGHT = 460;
+const MIN_HEIGHT = 170;
+const MAX_HEIGHT = 340;
 const APP_ICON_COUNT = 4;
 const APP_ICON_SIZE = 46;
 const APP_ROW_GAP = 22;
@@ -13,10 +15,9 @@ const APP_ROW_GAP = 22;
 /** The default bar on a wallpaper, above a row of blank app icons. */
 export function HomeScreenIllustration(): ReactElement {
   const config = useSampleConfig();
-  const height = Math.max(
-    MIN_HEIGHT,
-    useWindowDimensions().height * WINDOW_HEIGHT_SHARE,
-  );
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const freeHeight = windowHeight - RESERVED_HEIGHT * fontScale;
+  const height = Math.max(MIN_HEIGHT, Math.min(freeHeight, MAX_HEIGHT));
   return (
     <Card>
       <ConfigPreview config={config} style={[styles.preview, { height }]} />

@@ -40,7 +40,7 @@ export function PreviewCard({
           {...touchableProps}
           style={styles.caption}
         >
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.line}>
             {title}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">

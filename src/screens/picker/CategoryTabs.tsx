@@ -7,7 +7,7 @@ import {
   type ButtonCategory,
 } from '../../constants/buttons';
 
-const MIN_TAB_WIDTH_PERCENT = 30;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 interface CategoryTabsProps {
   selectedCategory: ButtonCategory;
@@ -20,8 +20,9 @@ export function CategoryTabs({
 }: CategoryTabsProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" collapsable={false} style={styles.tabs}>
       {BUTTON_CATEGORIES.map(category => (
         <Button
           key={category}
@@ -31,10 +32,7 @@ export function CategoryTabs({
           variant={category === selectedCategory ? 'primary' : 'neutral'}
           isCompact
           onPress={() => onSelect(category)}
-          style={[
-            styles.tab,
-            { flexBasis: `${MIN_TAB_WIDTH_PERCENT * fontScale}%` },
-          ]}
+          style={[styles.tab, { flexBasis }]}
         />
       ))}
     </View>

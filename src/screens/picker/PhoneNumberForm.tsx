@@ -69,6 +69,7 @@ export function PhoneNumberForm({
         error={wasSubmitted && error ? t(`picker.phone.errors.${error}`) : null}
         inputMode="tel"
         onChangeText={setText}
+        onSubmitEditing={submitForm}
       />
       <TextField
         label={t('picker.phone.name')}

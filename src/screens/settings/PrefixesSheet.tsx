@@ -35,6 +35,7 @@ export function PrefixesSheet({ onClose }: PrefixesSheetProps): ReactElement {
                 prefix: prefixes[engineId],
               })}
               title={ENGINES[engineId].name}
+              maxLineCount={1}
               leading={<EngineBadge engineId={engineId} />}
               trailing={
                 <>

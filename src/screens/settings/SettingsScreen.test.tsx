@@ -8,6 +8,7 @@ import {
   renderComponent,
 } from '../../../test/support/render';
 import { createHistoryEntry } from '../../../test/support/storage';
+import { enterText } from '../../../test/support/studio';
 import { configSaved } from '../../store/configsSlice';
 import { historyEntryAdded } from '../../store/historySlice';
 import { appHidden, sourceToggled } from '../../store/settingsSlice';
@@ -64,7 +65,7 @@ describe('prefix editor', () => {
     const { getSettings } = await renderSettings();
     await pressButton(/Engine prefixes/);
     await pressButton('Bing, prefix b');
-    fireEvent.changeText(screen.getByLabelText('Prefix'), text);
+    enterText('Prefix', text);
     fireEvent(screen.getByLabelText('Prefix'), 'submitEditing');
     await advanceTime();
     return getSettings().enginePrefixes.bing;
@@ -253,4 +254,11 @@ describe('providers', () => {
     expect(screen.getByText(/counts which features/)).toBeOnTheScreen();
     expect(screen.queryByText(/collects no analytics/)).toBeNull();
   });
+});
+
+test('offers access to a source that is on but denied, until it is granted', async () => {
+  await renderSettings({ phone: { deniedPermissions: ['contacts'] } });
+  await pressButton('Allow access to Contacts');
+  await pressButton('Allow');
+  expect(screen.queryByText('Allow access to Contacts')).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionSheet } from '../../components/PermissionSheet';
+import { RowLink } from '../../components/RowLink';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectHasPermission } from '../../store/selectors';
@@ -27,6 +28,7 @@ export function SourceRow({ sourceId }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { icon, permission } = SOURCES[sourceId];
+  const title = t(`settings.sources.${sourceId}.title`);
   const isOn = useAppSelector(state => state.settings.enabledSources[sourceId]);
   const needsAccess = useAppSelector(
     state => !!permission && !selectHasPermission(state, permission),
@@ -42,15 +44,17 @@ export function SourceRow({ sourceId }: SourceRowProps): ReactElement {
     <>
       <SwitchRow
         icon={icon}
-        title={t(`settings.sources.${sourceId}.title`)}
-        subtitle={
-          isOn && needsAccess
-            ? t('settings.sources.needsAccess')
-            : t(`settings.sources.${sourceId}.hint`)
-        }
+        title={title}
+        subtitle={t(`settings.sources.${sourceId}.hint`)}
         isOn={isOn}
         onChange={toggleSource}
       />
+      {isOn && needsAccess && (
+        <RowLink
+          label={t('settings.sources.allow', { source: title })}
+          onPress={() => setIsAskingAccess(true)}
+        />
+      )}
       {isAskingAccess && permission && (
         <PermissionSheet
           permission={permission}
