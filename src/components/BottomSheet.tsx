@@ -20,6 +20,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackAction } from '../hooks/useBackAction';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useSpring } from '../hooks/useSpring';
 import { useTheme } from '../hooks/useTheme';
@@ -30,8 +31,6 @@ import { SheetRegistryContext } from './root/SheetHost';
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 0.6;
 const MIN_TOP_GAP = 12;
-/** A shorter window, measured in text size, gives its height to the content. */
-const MIN_REGULAR_HEIGHT = 560;
 
 interface BottomSheetProps {
   title: string;
@@ -60,9 +59,9 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height: windowHeight, fontScale } = useWindowDimensions();
-  const isCompact = windowHeight / fontScale < MIN_REGULAR_HEIGHT;
-  const hasFooterRow = isCompact && width > windowHeight;
+  const { width, height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const hasFooterRow = isShortWindow && width > windowHeight;
   const startSpring = useSpring();
   const registerSheet = useRequiredContext(
     SheetRegistryContext,
@@ -145,7 +144,7 @@ export function BottomSheet({
             <View
               style={[styles.handle, { backgroundColor: colors.outline }]}
             />
-            {!isCompact && illustration}
+            {!isShortWindow && illustration}
             <AppText
               role="heading"
               variant="header"

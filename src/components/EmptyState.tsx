@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { Tone } from '../theme/tones';
 import type { IconName } from '../types/icon';
 import { AppText } from './AppText';
@@ -22,12 +23,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <IconTile icon={icon} tone={tone} size={64} />
+      {!isShortWindow && <IconTile icon={icon} tone={tone} size={64} />}
       <AppText role="heading" variant="header" style={styles.title}>
         {title}
       </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ENGINE_IDS, ENGINES, type EngineId } from '../constants/engines';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
@@ -10,6 +10,9 @@ import { BottomSheet } from './BottomSheet';
 import { EngineBadge } from './EngineBadge';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+
+/** Larger text needs the badge's width, or a long engine name is split. */
+const MAX_BADGE_FONT_SCALE = 1.5;
 
 interface EngineSheetProps {
   selectedEngineId: EngineId;
@@ -25,6 +28,7 @@ export function EngineSheet({
 }: EngineSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasBadges = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
   const prefixes = useAppSelector(state => state.settings.enginePrefixes);
 
   const describeLimits = (engineId: EngineId): string | undefined => {
@@ -61,7 +65,7 @@ export function EngineSheet({
                 accessibilityHint={details.filter(Boolean).join('. ')}
                 title={name}
                 subtitle={limits}
-                leading={<EngineBadge engineId={engineId} />}
+                leading={hasBadges && <EngineBadge engineId={engineId} />}
                 trailing={
                   <View style={styles.details}>
                     {privateFocused && (
