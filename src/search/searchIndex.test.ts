@@ -34,6 +34,7 @@ describe('folding', () => {
     ['capital sharp s', 'GROẞ', 'Grossmann'],
     ['dotted capital I', 'İST', 'Istanbul'],
     ['ligatures', 'oeuvre fin', 'Œuvre ﬁnale'],
+    ['schwa', 'eli', 'Əli'],
     ['styled letters', 'anna', '𝓐𝓷𝓷𝓪'],
     ['final sigma', 'νικοσ', 'Νίκος'],
     ['tatweel', 'محمد', 'محـــمد'],
@@ -112,6 +113,9 @@ describe('typos', () => {
     ['swapped middle letters', 'mial', 'Mail'],
     ['missing letter', 'calndar', 'Calendar'],
     ['extra last letter', 'clockk', 'Clock'],
+    ['last of four letters', 'mapz', 'Maps'],
+    ['missing from four letters', 'clok', 'Clock'],
+    ['in a camel-case name', 'ebya', 'eBay'],
     ['in a prefix', 'calne', 'Calendar'],
     ['in a later word', 'edtior', 'Photo Editor'],
     ['in the second term', 'photo edtior', 'Photo Editor'],
@@ -128,8 +132,15 @@ describe('typos', () => {
     ['a typo in each term', 'phtoo edtior', 'Photo Editor'],
     ['three letters', 'mal', 'Mail'],
     ['two Hangul syllables', '서연', '서윤'],
+    [
+      'eleven reordered terms',
+      'a b c d e f g h i j mial',
+      'Mail a b c d e f g h i j',
+    ],
     ['digits', '2049', '2048'],
     ['a typo and a missing space', 'bexo', 'Ben Ortiz'],
+    ['a typo and an extra space', 'what is', 'WhatsApp'],
+    ['four letters of a longer word', 'rain', 'Ringtone'],
   ])('%s: "%s" does not find "%s"', (_, query, label) => {
     expect(findLabels([label], query)).toEqual([]);
   });

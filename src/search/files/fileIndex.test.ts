@@ -143,6 +143,7 @@ describe('search', () => {
     ['.pdf', 'a.pdf'],
     ['🎉', '🎉.txt'],
     ['c++', 'Learn C++.epub'],
+    ['invoice#12', 'Invoice 124.pdf'],
     ['line two', 'line\ntwo.txt'],
     ['quoted', '"quoted" \\ 100%.txt'],
     ['proto', '__proto__'],
@@ -152,7 +153,7 @@ describe('search', () => {
     expect(findNames(await createRefreshedIndex(), query)).toEqual([name]);
   });
 
-  test.each(['', ' ', 'download', 'reprot'])(
+  test.each(['', ' ', 'download', 'reprot', '.rep'])(
     '%j does not find Download/report.pdf',
     async query => {
       writeFiles('Download/report.pdf');

@@ -27,7 +27,7 @@ export interface Shard {
   /** Newest first. */
   rows: Row[];
   scanLetters: Scanner;
-  /** Created on the first query that is matched by its symbols. */
+  /** Created on the first query that has only symbols. */
   scanNames: Scanner | null;
 }
 
@@ -82,9 +82,10 @@ function getNameScanner(shard: Shard): Scanner {
 
 function openCursor(shard: Shard, query: Query): Cursor {
   const { literal } = query;
-  const candidates = literal
-    ? getNameScanner(shard)([literal.symbol])
-    : shard.scanLetters([query.letters]);
+  const candidates =
+    literal && query.letters === ''
+      ? getNameScanner(shard)([literal.symbol])
+      : shard.scanLetters([query.letters]);
   let position = 0;
   return () => {
     let index = candidates(position++);

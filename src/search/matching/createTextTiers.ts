@@ -42,9 +42,11 @@ export function createTextTiers<Item extends SearchItem>(
       const addTier = (rule: MatchRule, candidates: Candidates): void =>
         ranking.addTier(fields, candidates, ({ value }) => rule(value, query));
       const candidates = scanLetters(query.terms.slice(0, MAX_NEEDLE_COUNT));
-      addTier(matchPrefix, findPrefixCandidates?.(query) ?? candidates);
-      addTier(matchWords, candidates);
-      addTier(matchSubstring, candidates);
+      if (candidates(0) !== undefined) {
+        addTier(matchPrefix, findPrefixCandidates?.(query) ?? candidates);
+        addTier(matchWords, candidates);
+        addTier(matchSubstring, candidates);
+      }
       addTier(matchInitials, scanInitials([query.letters]));
     },
     addTypoTier(ranking, query) {

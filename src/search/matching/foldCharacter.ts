@@ -46,6 +46,9 @@ const LETTER_EQUIVALENTS: Record<string, string | undefined> = {
   æ: 'ae',
   œ: 'oe',
   þ: 'th',
+  ə: 'e',
+  ɛ: 'e',
+  ɔ: 'o',
   ς: 'σ',
   '\u0671': '\u0627', // Alef wasla as alef.
   '\u0629': '\u0647', // Teh marbuta as heh.

@@ -5,6 +5,9 @@ import type { TextRange } from './textRange';
 /** Returns the matched ranges of `text.letters`, or null for no match. */
 export type MatchRule = (text: FoldedText, query: Query) => TextRange[] | null;
 
+/** The cost of `matchTerms` grows with the cube of the term count. */
+const MAX_REORDERED_TERM_COUNT = 10;
+
 export function spansSpace(
   text: SpacedLetters,
   { start, end }: TextRange,
@@ -39,12 +42,19 @@ function matchPhraseAt(
   return hasSameSpaces ? [{ start, end }] : null;
 }
 
+export function canMatchTerms(text: FoldedText, terms: string[]): boolean {
+  return (
+    terms.length <= text.wordStarts.length &&
+    terms.length <= MAX_REORDERED_TERM_COUNT
+  );
+}
+
 /** Matches each of `terms` at a different word start of `text`, in any order. */
 export function matchTerms(
   text: FoldedText,
   terms: string[],
 ): TextRange[] | null {
-  if (terms.length > text.wordStarts.length) {
+  if (!canMatchTerms(text, terms)) {
     return null;
   }
   const ranges: TextRange[] = [];

@@ -15,17 +15,21 @@ export interface Query extends FoldedText {
 }
 
 /** The suffix of names such as "C++", "F#" and "Disney+". */
-const NAME_SUFFIX = /[a-z]([+#])/i;
+const NAME_SUFFIX = /[a-z]([+#])(?![a-z\d])/i;
+const FILE_EXTENSION = /^\.[a-z\d]+$/i;
+/** Bounds the time to compile the pattern of a pasted text. */
+const MAX_LITERAL_LENGTH = 100;
 const VARIATION_SELECTORS = /[\ufe0e\ufe0f]/g;
 
 function parseLiteral(source: string, letters: string): LiteralQuery | null {
   const suffix = NAME_SUFFIX.exec(source)?.[1];
-  if (letters !== '' && suffix === undefined) {
+  const isExtension = source[0] === '.' && FILE_EXTENSION.test(source);
+  if (letters !== '' && suffix === undefined && !isExtension) {
     return null;
   }
   const characters = Array.from(
     source.replace(VARIATION_SELECTORS, '').replace(/\s/g, ''),
-  );
+  ).slice(0, MAX_LITERAL_LENGTH);
   if (characters.length === 0) {
     return null;
   }

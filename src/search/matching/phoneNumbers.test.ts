@@ -17,6 +17,7 @@ const SAME_NUMBERS = [
   ['+39 06 5550 1430', '06 5550 1430'],
   ['+1 202 555 0143', '(202) 555-0143'],
   ['1-202-555-0143', '202.555.0143'],
+  ['+7 916 555-01-43', '8 (916) 555-01-43'],
   ['+20 100 555 0143', '٠١٠٠٥٥٥٠١٤٣'],
   ['＋８１ ９０ ５５５０ １４３０', '090-5550-1430'],
 ];
@@ -31,6 +32,7 @@ describe('search by number', () => {
     ['0044', '+44 7700 900412'],
     ['+44 77', '07700 900412'],
     ['0412', '+44 7700 900412'],
+    ['*100*1#', '*100*1#'],
     ['0041', '+44 7700 900412'],
   ])('the part "%s" finds "%s"', (query, phoneNumber) => {
     expect(countMatches(query, phoneNumber)).toBe(1);
@@ -41,6 +43,7 @@ describe('search by number', () => {
     ['a country code mid-number', '+900', '07700 900412'],
     ['a leading 0 mid-number', '0790', '+44 7790 123456'],
     ['two digits', '77', '07700 900412'],
+    ['arithmetic', '900+4', '07700 900412'],
     ['letters', 'a770', '07700 900412'],
   ])('%s: "%s" does not find "%s"', (_, query, phoneNumber) => {
     expect(countMatches(query, phoneNumber)).toBe(0);

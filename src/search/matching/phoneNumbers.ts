@@ -11,7 +11,7 @@ interface Reading {
 export interface PhoneNumber {
   /** Every digit as written, and the letters of a vanity number. */
   digits: string;
-  /** One, or two if the number may start with a country code that lacks its +. */
+  /** More than one if the first digits may be a prefix. The last is the shortest. */
   readings: Reading[];
 }
 
@@ -22,6 +22,10 @@ const MIN_BARE_INTERNATIONAL_DIGIT_COUNT = 11;
 /** Calling codes are a prefix code, so their first digits give their length. */
 const COUNTRY_CODE =
   /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{0,3})/;
+/** Russia and Kazakhstan, country code 7, use 8 as the national prefix. */
+const RUSSIAN_NATIONAL_NUMBER = /^8[3-9]\d{9}$/;
+/** An operator after a digit, except in a service code such as *100*1#. */
+const ARITHMETIC = /^[^*#]*\d ?[+*×÷%=]/;
 
 function readNational(digits: string, countryCode: string | null): Reading {
   return { countryCode, nationalDigits: digits.replace(/^0/, '') };
@@ -41,6 +45,9 @@ export function parsePhoneNumber(text: string): PhoneNumber {
     return { digits, readings: [readInternational(digits)] };
   }
   const readings = [readNational(digits, null)];
+  if (RUSSIAN_NATIONAL_NUMBER.test(digits)) {
+    readings.push(readNational(digits.slice(1), '7'));
+  }
   if (
     digits.length >= MIN_BARE_INTERNATIONAL_DIGIT_COUNT &&
     digits[0] !== '0'
@@ -55,7 +62,9 @@ export function parsePhoneQuery({
   letters,
   source,
 }: Query): PhoneNumber | null {
-  return letters.length >= MIN_QUERY_DIGIT_COUNT && /^\d+$/.test(letters)
+  return letters.length >= MIN_QUERY_DIGIT_COUNT &&
+    /^\d+$/.test(letters) &&
+    !ARITHMETIC.test(source)
     ? parsePhoneNumber(source)
     : null;
 }

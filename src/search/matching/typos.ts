@@ -1,5 +1,10 @@
 import type { FoldedText } from './foldText';
-import { type MatchRule, matchTerms, spansSpace } from './matchRules';
+import {
+  canMatchTerms,
+  type MatchRule,
+  matchTerms,
+  spansSpace,
+} from './matchRules';
 import type { TextRange } from './textRange';
 
 export const MIN_LETTER_COUNT = 4;
@@ -40,6 +45,20 @@ export function findEndWithTypo(
   return lacksLetter ? end + 1 : -1;
 }
 
+/** Whether `term` is one typo from all the letters between `start` and a word's end. */
+function isWholeWordTypo(
+  { letters, wordStarts }: FoldedText,
+  start: number,
+  term: string,
+): boolean {
+  const termEnd = start + term.length;
+  return [termEnd - 1, termEnd, termEnd + 1].some(
+    end =>
+      (end === letters.length || wordStarts.includes(end)) &&
+      findEndWithTypo(`${letters.slice(start, end)}\n`, 0, `${term}\n`) !== -1,
+  );
+}
+
 function findTermWithTypo(
   text: FoldedText,
   term: string,
@@ -47,7 +66,12 @@ function findTermWithTypo(
 ): TextRange | null {
   for (const start of text.wordStarts) {
     const end = findEndWithTypo(text.letters, start, term);
-    if (end !== -1 && isAllowed({ start, end })) {
+    // Three correct letters start too many words: "rain" is not "Ringtone".
+    if (
+      end !== -1 &&
+      (term.length > MIN_LETTER_COUNT || isWholeWordTypo(text, start, term)) &&
+      isAllowed({ start, end })
+    ) {
       return { start, end };
     }
   }
@@ -72,17 +96,25 @@ const matchTermsWithTypo: MatchRule = (text, { terms }) => {
   return null;
 };
 
-/** Matches at a word start, with one wrong, missing, extra or swapped letter. */
+function countWords(text: FoldedText, { start, end }: TextRange): number {
+  return text.wordStarts.filter(offset => offset >= start && offset < end)
+    .length;
+}
+
+/**
+ * Matches at a word start, with one wrong, missing, extra or swapped letter. A
+ * missing or extra space would be a second typo: "what is" is not "WhatsApp".
+ */
 export const matchWithTypo: MatchRule = (text, query) => {
-  const range = findTermWithTypo(
-    text,
-    query.letters,
-    candidate => query.wordStarts.length > 1 || !spansSpace(text, candidate),
+  const range = findTermWithTypo(text, query.letters, candidate =>
+    query.wordStarts.length > 1
+      ? countWords(text, candidate) >= query.terms.length
+      : !spansSpace(text, candidate),
   );
   if (range) {
     return [range];
   }
   const mayMatchTerms =
-    query.terms.length > 1 && query.terms.length <= text.wordStarts.length;
+    query.terms.length > 1 && canMatchTerms(text, query.terms);
   return mayMatchTerms ? matchTermsWithTypo(text, query) : null;
 };
