@@ -13,6 +13,13 @@ test.each([
   ['+44 7700 900412', ['phone']],
   ['(202) 555-0143', ['phone']],
   ['06.39.98.01.42', ['phone']],
+  ['030/5550143', ['phone']],
+  ['090ー5550ー1430', ['phone']],
+  ['tel:+12025550143', ['phone']],
+  ['1000/2500', ['arithmetic']],
+  ['2027-01-10', []],
+  ['1/2/2027', []],
+  ['jo＠example.com', ['email']],
   ['example.com/a', ['url']],
   ['192.0.2.100', ['url']],
   ['Jo.Campbell+news@example.com', ['email']],
@@ -29,4 +36,12 @@ test.each([
   expect(findQuickAnswers(query).map(answer => answer.type)).toEqual(
     expectedTypes,
   );
+});
+
+test.each([
+  ['(example.com),', { url: { href: 'https://example.com' } }],
+  ['example.com/Acme_Inc.', { url: { href: 'https://example.com/Acme_Inc.' } }],
+  ['<mailto:jo@example.com>.', { address: 'jo@example.com' }],
+])('takes the address out of %j', (query, expectedAnswer) => {
+  expect(findQuickAnswers(query)).toMatchObject([expectedAnswer]);
 });

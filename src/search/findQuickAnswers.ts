@@ -4,10 +4,8 @@ import {
   type ExpressionError,
 } from '../utils/evaluateExpression';
 import { parseWebUrl, type WebUrl } from '../utils/parseWebUrl';
-import {
-  convertToAscii,
-  tokenizeExpression,
-} from '../utils/tokenizeExpression';
+import { tokenizeExpression } from '../utils/tokenizeExpression';
+import { normalizeSymbols } from './normalizeSymbols';
 
 export type QuickAnswer =
   | { type: 'arithmetic'; expression: string; result: string }
@@ -21,7 +19,11 @@ const MAX_PHONE_DIGIT_COUNT = 15;
 
 const OPERATOR_AFTER_OPERAND = /[\d)][-+*/%(]/;
 const GROUP_WITH_LEADING_ZERO = /(^|[^\d.,' ])0\d/;
-const PHONE_NUMBER = /^\(?\+?\(?\d[\d ().-]*\d$/;
+/** A slash can follow an area code, as in 030/1234567; 1000/2500 is a division. */
+const PHONE_NUMBER = /^(?:[+0][\d ]+\/ ?)?\(?\+?\(?\d[\d ().-]*\d$/;
+const DATE =
+  /^(?:[0-3]?\d([./-])[0-3]?\d\1(?:19|20)\d\d|(?:19|20)\d\d([./-])[01]?\d\2[0-3]?\d)$/;
+const ENCLOSED_TEXT = /^[<(["'“‘«](.+)[>)\]"'”’»]$/;
 const EMAIL_ADDRESS = /^[^\s@:/,;<>]+@([^\s@:/?#]+)$/;
 
 function findArithmetic(text: string): QuickAnswer | null {
@@ -45,12 +47,24 @@ function findArithmetic(text: string): QuickAnswer | null {
     : null;
 }
 
-function findUrl(text: string): QuickAnswer | null {
-  const url = parseWebUrl(text);
+/**
+ * Removes the quotes, brackets and final punctuation that are selected with an
+ * address. A path keeps its final dot, as in /wiki/Apple_Inc.
+ */
+function trimPunctuation(text: string): string {
+  return text.replace(/^([^/]+)[.,;]$/, '$1').replace(ENCLOSED_TEXT, '$1');
+}
+
+function findUrl(query: string): QuickAnswer | null {
+  const url = parseWebUrl(trimPunctuation(query));
   return url && { type: 'url', url };
 }
 
-function findEmail(text: string): QuickAnswer | null {
+function findEmail(query: string): QuickAnswer | null {
+  const text = trimPunctuation(normalizeSymbols(query)).replace(
+    /^mailto:/i,
+    '',
+  );
   const domain = EMAIL_ADDRESS.exec(text)?.[1];
   return domain && parseWebUrl(domain)
     ? { type: 'email', address: text }
@@ -58,7 +72,7 @@ function findEmail(text: string): QuickAnswer | null {
 }
 
 function findPhoneNumber(query: string): QuickAnswer | null {
-  const text = convertToAscii(query);
+  const text = normalizeSymbols(query).replace(/^tel: ?/i, '');
   const digitCount = text.replace(/\D/g, '').length;
   const hasDecimalPoint = text.split('.').length === 2;
   const isPhoneNumber =
@@ -72,6 +86,9 @@ function findPhoneNumber(query: string): QuickAnswer | null {
 
 /** Returns every reading of `query`: `950-1200` is both a sum and a number. */
 export function findQuickAnswers(query: string): QuickAnswer[] {
+  if (DATE.test(normalizeSymbols(query))) {
+    return [];
+  }
   return [findArithmetic, findUrl, findEmail, findPhoneNumber].flatMap(
     findAnswer => findAnswer(query) ?? [],
   );

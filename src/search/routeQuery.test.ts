@@ -5,6 +5,7 @@ test.each([
   ['!g cats', 'cats', 'google'],
   ['  !DDG   black  cats ', 'black cats', 'duckduckgo'],
   ['！ｇ　猫', '猫', 'google'],
+  ['\u200F!g cats', 'cats', 'google'],
   ['!g ', '', 'google'],
   ['!g', '!g', null],
   ['!nope cats', '!nope cats', null],

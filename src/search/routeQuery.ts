@@ -1,4 +1,5 @@
 import { ENGINE_IDS, type EngineId } from '../constants/engines';
+import { removeInvisibleCharacters } from '../utils/removeInvisibleCharacters';
 
 export interface RoutedQuery {
   /** The text without a known prefix and without extra whitespace. */
@@ -11,9 +12,10 @@ export interface RoutedQuery {
 const LEADING_PREFIX = /^\s*[!！](\S+)\s/;
 
 export function routeQuery(
-  text: string,
+  fieldText: string,
   enginePrefixes: Record<EngineId, string>,
 ): RoutedQuery {
+  const text = removeInvisibleCharacters(fieldText);
   const match = LEADING_PREFIX.exec(text);
   const prefix = match?.[1].normalize('NFKC').toLowerCase();
   const prefixEngineId =

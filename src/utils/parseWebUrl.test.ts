@@ -5,6 +5,9 @@ test.each([
   [' HTTP://example.org/Path ', 'http://example.org/Path'],
   ['bbc.co.uk/news', 'https://bbc.co.uk/news'],
   ['Example.com:8443', 'https://Example.com:8443'],
+  ['gov.uk', 'https://gov.uk'],
+  ['ｅｘａｍｐｌｅ。ｃｏｍ/（a）', 'https://example.com/（a）'],
+  ['\u202Aexample.com/a\u202C', 'https://example.com/a'],
   ['192.0.2.1', 'http://192.0.2.1'],
   ['http://intranet', 'http://intranet'],
 ])('resolves %j to %s', (text, expectedHref) => {
@@ -17,6 +20,7 @@ test.each([
   'report.pdf',
   'node.js',
   '3.14',
+  '你好。世界',
   'see example.com',
   'jo@example.com',
   'https://',

@@ -1,4 +1,5 @@
 import { parse } from 'tldts';
+import { removeInvisibleCharacters } from './removeInvisibleCharacters';
 
 export interface WebUrl {
   /** An absolute http or https URL. */
@@ -11,9 +12,19 @@ const URL_PARTS = /^(https?:\/\/)?([^/?#\\]+)([/?#].*)?$/i;
 const AUTHORITY_PARTS = /^(.*@)?(\[[\da-f:]+\]|[^:@%[\]]+)(:\d{1,5})?$/i;
 const IPV4_ADDRESS = /^((25[0-5]|2[0-4]\d|1?\d?\d)(\.|$)){4}$/;
 
+/**
+ * Converts a bare host from the full-width forms that CJK keyboards type. 。 is
+ * a dot only before a Latin letter, since it otherwise ends a sentence.
+ */
+function normalizeBareHost(text: string): string {
+  return text.replace(/^[^/?#]*/, host =>
+    host.normalize('NFKC').replace(/。(?=[a-z])/gi, '.'),
+  );
+}
+
 /** Parses an http(s) URL or a bare domain. Returns null for any other `text`. */
 export function parseWebUrl(text: string): WebUrl | null {
-  const trimmedText = text.trim();
+  const trimmedText = normalizeBareHost(removeInvisibleCharacters(text).trim());
   const urlParts = /\s/.test(trimmedText) ? null : URL_PARTS.exec(trimmedText);
   const authorityParts = urlParts && AUTHORITY_PARTS.exec(urlParts[2]);
   if (!urlParts || !authorityParts) {
@@ -33,8 +44,10 @@ export function parseWebUrl(text: string): WebUrl | null {
     // A bare IP address is usually a local device with no certificate.
     return { href: `http://${authority}${path}`, host };
   }
-  const { isIcann, domain } = parse(host);
-  return isIcann && domain
+  const { isIcann, domain, publicSuffix } = parse(host);
+  // A public suffix can be a site itself, as gov.uk is.
+  const isSuffixSite = publicSuffix === host;
+  return isIcann && (domain || isSuffixSite)
     ? { href: `https://${authority}${path}`, host }
     : null;
 }
