@@ -1,4 +1,5 @@
 import type { SourceId } from '../../search/sources/createSearchSources';
+import { removeSettingsSuffix } from '../../search/sources/settingsSource';
 import { createNoticeRow, GROUP_SIZE, type ResultRow } from './resultRows';
 import type { ResultGroups } from './useResultGroups';
 
@@ -68,9 +69,11 @@ export function buildGroupRows(
         .slice(0, limit)
         .map(match => ({ type: 'contact', match, query }));
     case 'settings':
-      return groups.settings.results
-        .slice(0, limit)
-        .map(match => ({ type: 'setting', match, query }));
+      return groups.settings.results.slice(0, limit).map(match => ({
+        type: 'setting',
+        match,
+        query: removeSettingsSuffix(query),
+      }));
     case 'files':
       return buildFileRows(groups.files, limit);
     case 'web':

@@ -14,26 +14,36 @@ export interface SearchInput extends RoutedQuery {
 
 export function useSearchInput(externalText: string): SearchInput {
   const prefixes = useAppSelector(state => state.settings.enginePrefixes);
-  const [editedText, setText] = useState<string | null>(null);
-  const text = editedText ?? externalText;
+  const [{ text, isExternal }, setField] = useState({
+    text: externalText,
+    isExternal: externalText !== '',
+  });
   const { query, prefixEngineId } = routeQuery(text, prefixes);
   const prefixText = prefixEngineId ? `!${prefixes[prefixEngineId]} ` : '';
 
+  const setText = useCallback(
+    (newText: string) => setField({ text: newText, isExternal: false }),
+    [],
+  );
   const fillQuery = useCallback(
     (newQuery: string) => setText(prefixText + newQuery),
-    [prefixText],
+    [prefixText, setText],
   );
   const removePrefix = useCallback(() => {
     if (prefixEngineId) {
-      setText(current => routeQuery(current ?? externalText, prefixes).query);
+      // Choosing an engine is not an edit, so `isExternal` is kept.
+      setField(field => ({
+        ...field,
+        text: routeQuery(field.text, prefixes).query,
+      }));
     }
-  }, [prefixEngineId, externalText, prefixes]);
+  }, [prefixEngineId, prefixes]);
 
   return {
     text,
     query,
     prefixEngineId,
-    isExternal: editedText === null && externalText !== '',
+    isExternal,
     setText,
     fillQuery,
     removePrefix,

@@ -45,7 +45,12 @@ export function createFilesSource(
   }
 
   return requirePermission('allFiles', store, {
-    prepare: fileIndex.refresh,
+    async prepare() {
+      // The switch can change while the other sources load.
+      if (!selectMustDropIndex(store.getState())) {
+        await fileIndex.refresh();
+      }
+    },
     search({ query, limit }, report) {
       const reportGroup = (): void => report(findGroup(query, limit));
       reportGroup();

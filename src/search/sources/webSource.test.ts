@@ -83,6 +83,15 @@ test('keeps the suggestions that still fit while the next ones load', async () =
   });
 });
 
+test('a new search does not show the suggestions of the previous one', async () => {
+  const { groups, search } = await startSource();
+  search('wea');
+  await jest.advanceTimersByTimeAsync(1000);
+  search('w');
+  search('we');
+  expect(groups.at(-1)).toEqual({ status: 'loading', results: [] });
+});
+
 test('sends nothing that is unsafe to suggest', async () => {
   const { search, server } = await startSource();
   search('jo@example.com');

@@ -75,6 +75,9 @@ export function createWebSource(
           mustStayOnDevice ||
           !isSafeToSuggest(query)
         ) {
+          // Each new search starts here, with one character, and must not
+          // show what an earlier one was about.
+          lastReply = null;
           report({ status: 'disabled', results: [] });
           return null;
         }

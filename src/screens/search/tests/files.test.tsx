@@ -5,7 +5,11 @@ import {
   renderSearchApp,
 } from '../../../../test/support/render';
 import { typeQuery } from '../../../../test/support/search';
+import { settingsChanged } from '../../../store/settingsSlice';
 import { formatFileSize } from '../rows/describeFile';
+
+const isIndexStored = services =>
+  [...services.storage.entries.keys()].some(key => key.startsWith('files/'));
 
 async function reopenSearch(services, changeFiles) {
   act(() => services.searchWindow.finish());
@@ -84,13 +88,26 @@ test.each([
 
 test('revoking access drops the stored index', async () => {
   const { services } = await renderSearchApp();
-  const isIndexStored = () =>
-    [...services.storage.entries.keys()].some(key => key.startsWith('files/'));
   await advanceTime(500);
-  expect(isIndexStored()).toBe(true);
+  expect(isIndexStored(services)).toBe(true);
   services.phone.setPermission('allFiles', false);
   await advanceTime();
-  expect(isIndexStored()).toBe(false);
+  expect(isIndexStored(services)).toBe(false);
+});
+
+test('switching Files off while apps load stores no index', async () => {
+  const { services, store } = await renderSearchApp({
+    configure: ({ apps }) =>
+      jest.spyOn(apps, 'listApps').mockReturnValue(new Promise(() => {})),
+  });
+  const { enabledSources } = store.getState().settings;
+  act(() => {
+    store.dispatch(
+      settingsChanged({ enabledSources: { ...enabledSources, files: false } }),
+    );
+  });
+  await advanceTime(5000);
+  expect(isIndexStored(services)).toBe(false);
 });
 
 test.each([

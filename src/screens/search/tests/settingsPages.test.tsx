@@ -4,6 +4,7 @@ import { typeQuery } from '../../../../test/support/search';
 
 test.each([
   ['wifi', 'Wi-Fi', 'WIFI_SETTINGS'],
+  ['wifi settings', 'Wi-Fi', 'WIFI_SETTINGS'],
   ['hotspot', 'Network and internet', 'WIRELESS_SETTINGS'],
   ['dark mode', 'Display and brightness', 'DISPLAY_SETTINGS'],
   ['wallpaper', 'Display and brightness', 'DISPLAY_SETTINGS'],

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderSearchApp,
@@ -9,6 +10,7 @@ import {
   listHeadings,
   pressEnter,
   submitQuery,
+  SUGGESTION_DELAY_MS,
   typeQuery,
 } from '../../../../test/support/search';
 import { configSaved } from '../../../store/configsSlice';
@@ -87,6 +89,13 @@ test('choosing an engine removes the prefix that would override it', async () =>
   await typeQuery('!g qzx');
   await pressButton('Search with Ecosia');
   expect(getSearchField()).toHaveDisplayValue('qzx');
+});
+
+test('choosing an engine does not send text from another app', async () => {
+  const { services } = await renderSearchApp({ request: { text: '!g diary' } });
+  await pressButton('Search with Ecosia');
+  await advanceTime(SUGGESTION_DELAY_MS);
+  expect(services.suggestServer.requests).toEqual([]);
 });
 
 test('Search blurs the home screen as the widget asks', async () => {
