@@ -40,6 +40,8 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** False when `children` is a list that scrolls itself. */
   isScrollable?: boolean;
+  /** When set, the sheet stays open on Back, a drag or a scrim tap, and calls this. */
+  onDismissAttempt?: () => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -53,6 +55,7 @@ export function BottomSheet({
   illustration,
   footer,
   isScrollable = true,
+  onDismissAttempt,
   onClose,
   children,
 }: BottomSheetProps): ReactElement {
@@ -69,10 +72,14 @@ export function BottomSheet({
   );
   const [offset] = useState(() => new Animated.Value(windowHeight));
 
-  const dismissSheet = useCallback(
-    () => startSpring(offset, windowHeight, onClose),
-    [offset, onClose, startSpring, windowHeight],
-  );
+  const dismissSheet = useCallback(() => {
+    if (onDismissAttempt) {
+      startSpring(offset, 0);
+      onDismissAttempt();
+    } else {
+      startSpring(offset, windowHeight, onClose);
+    }
+  }, [offset, onClose, onDismissAttempt, startSpring, windowHeight]);
 
   useBackAction(dismissSheet);
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  pressBack,
   pressButton,
   pressControl,
 } from '../../../test/support/render';
@@ -161,6 +162,20 @@ describe('speed dial', () => {
     expect(await saveButtons(store)).toMatchObject([
       { param: '+44 7700 900123', paramLabel: 'Mum' },
     ]);
+  });
+
+  test('Back asks before it discards a typed number', async () => {
+    const { services } = await openForm();
+    enterText('Phone number', '0770');
+    await pressBack(services);
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0770');
+  });
+
+  test('Back closes an untouched form without a question', async () => {
+    const { services } = await openForm();
+    await pressBack(services);
+    expect(screen.queryByLabelText('Phone number')).toBeNull();
   });
 
   test('refuses text that is no number', async () => {

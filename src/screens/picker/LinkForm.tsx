@@ -12,6 +12,7 @@ interface LinkFormProps {
   initialText: string;
   isOptional: boolean;
   submitLabel: string;
+  onEdit: () => void;
   onSubmit: (parameter: SlotParameter) => void;
 }
 
@@ -19,6 +20,7 @@ export function LinkForm({
   initialText,
   isOptional,
   submitLabel,
+  onEdit,
   onSubmit,
 }: LinkFormProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +53,10 @@ export function LinkForm({
         autoFocus={!isOptional}
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={setText}
+        onChangeText={newText => {
+          setText(newText);
+          onEdit();
+        }}
         onSubmitEditing={submitForm}
       />
       {!error && text.trim() !== '' && (

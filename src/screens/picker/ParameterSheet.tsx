@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { BUTTONS } from '../../constants/buttons';
 import type { ButtonSlot } from '../../types/widget';
 import { AppChooser } from './AppChooser';
@@ -25,6 +26,8 @@ export function ParameterSheet({
 }: ParameterSheetProps): ReactElement {
   const { t } = useTranslation();
   const { parameter } = BUTTONS[slot.type];
+  const [isEdited, setIsEdited] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submitLabel = t(isNewSlot ? 'picker.add' : 'common.done');
   const submitParameter = (changes: SlotParameter): void => {
     onClose();
@@ -43,22 +46,44 @@ export function ParameterSheet({
     );
   }
   return (
-    <BottomSheet title={t(`buttons.labels.${slot.type}`)} onClose={onClose}>
-      {parameter === 'phoneNumber' ? (
-        <PhoneNumberForm
-          initialNumber={slot.param ?? ''}
-          initialName={slot.paramLabel ?? ''}
-          submitLabel={submitLabel}
-          onSubmit={submitParameter}
-        />
-      ) : (
-        <LinkForm
-          initialText={slot.param ?? ''}
-          isOptional={parameter === 'optionalUrlOrQuery'}
-          submitLabel={submitLabel}
-          onSubmit={submitParameter}
+    <>
+      <BottomSheet
+        title={t(`buttons.labels.${slot.type}`)}
+        onDismissAttempt={
+          isEdited ? () => setIsConfirmingDiscard(true) : undefined
+        }
+        onClose={onClose}
+      >
+        {parameter === 'phoneNumber' ? (
+          <PhoneNumberForm
+            initialNumber={slot.param ?? ''}
+            initialName={slot.paramLabel ?? ''}
+            submitLabel={submitLabel}
+            onEdit={() => setIsEdited(true)}
+            onSubmit={submitParameter}
+          />
+        ) : (
+          <LinkForm
+            initialText={slot.param ?? ''}
+            isOptional={parameter === 'optionalUrlOrQuery'}
+            submitLabel={submitLabel}
+            onEdit={() => setIsEdited(true)}
+            onSubmit={submitParameter}
+          />
+        )}
+      </BottomSheet>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          icon="pencil-off"
+          title={t('picker.discard.title')}
+          message={t('picker.discard.message')}
+          confirmLabel={t('editor.discard.confirm')}
+          cancelLabel={t('editor.discard.cancel')}
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
-    </BottomSheet>
+    </>
   );
 }

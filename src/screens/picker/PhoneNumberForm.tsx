@@ -16,6 +16,7 @@ interface PhoneNumberFormProps {
   initialNumber: string;
   initialName: string;
   submitLabel: string;
+  onEdit: () => void;
   onSubmit: (parameter: SlotParameter) => void;
 }
 
@@ -23,6 +24,7 @@ export function PhoneNumberForm({
   initialNumber,
   initialName,
   submitLabel,
+  onEdit,
   onSubmit,
 }: PhoneNumberFormProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +70,10 @@ export function PhoneNumberForm({
         value={text}
         error={wasSubmitted && error ? t(`picker.phone.errors.${error}`) : null}
         inputMode="tel"
-        onChangeText={setText}
+        onChangeText={newText => {
+          setText(newText);
+          onEdit();
+        }}
         onSubmitEditing={submitForm}
       />
       <TextField
@@ -76,7 +81,10 @@ export function PhoneNumberForm({
         value={name}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
-        onChangeText={setName}
+        onChangeText={newName => {
+          setName(newName);
+          onEdit();
+        }}
         onSubmitEditing={submitForm}
       />
       <Button label={submitLabel} onPress={submitForm} />
