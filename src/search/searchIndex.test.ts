@@ -113,6 +113,7 @@ describe('typos', () => {
     ['swapped middle letters', 'mial', 'Mail'],
     ['missing letter', 'calndar', 'Calendar'],
     ['extra last letter', 'clockk', 'Clock'],
+    ['in the first four letters typed', 'clae', 'Calendar'],
     ['last of four letters', 'mapz', 'Maps'],
     ['missing from four letters', 'clok', 'Clock'],
     ['in a camel-case name', 'ebya', 'eBay'],
@@ -140,7 +141,6 @@ describe('typos', () => {
     ['digits', '2049', '2048'],
     ['a typo and a missing space', 'bexo', 'Ben Ortiz'],
     ['a typo and an extra space', 'what is', 'WhatsApp'],
-    ['four letters of a longer word', 'rain', 'Ringtone'],
   ])('%s: "%s" does not find "%s"', (_, query, label) => {
     expect(findLabels([label], query)).toEqual([]);
   });

@@ -45,20 +45,6 @@ export function findEndWithTypo(
   return lacksLetter ? end + 1 : -1;
 }
 
-/** Whether `term` is one typo from all the letters between `start` and a word's end. */
-function isWholeWordTypo(
-  { letters, wordStarts }: FoldedText,
-  start: number,
-  term: string,
-): boolean {
-  const termEnd = start + term.length;
-  return [termEnd - 1, termEnd, termEnd + 1].some(
-    end =>
-      (end === letters.length || wordStarts.includes(end)) &&
-      findEndWithTypo(`${letters.slice(start, end)}\n`, 0, `${term}\n`) !== -1,
-  );
-}
-
 function findTermWithTypo(
   text: FoldedText,
   term: string,
@@ -66,12 +52,7 @@ function findTermWithTypo(
 ): TextRange | null {
   for (const start of text.wordStarts) {
     const end = findEndWithTypo(text.letters, start, term);
-    // Three correct letters start too many words: "rain" is not "Ringtone".
-    if (
-      end !== -1 &&
-      (term.length > MIN_LETTER_COUNT || isWholeWordTypo(text, start, term)) &&
-      isAllowed({ start, end })
-    ) {
+    if (end !== -1 && isAllowed({ start, end })) {
       return { start, end };
     }
   }
