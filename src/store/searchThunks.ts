@@ -8,13 +8,6 @@ import { recentUseAdded } from './recentUseSlice';
 import { selectWidgetConfig } from './selectors';
 import { settingsChanged } from './settingsSlice';
 
-/** False until the stored settings load, since the user may have turned history off. */
-function selectKeepsHistory(state: RootState): boolean {
-  return (
-    state.persistence.loadStatus === 'loaded' && state.settings.historyEnabled
-  );
-}
-
 export function selectEngineId(
   state: RootState,
   widgetId: number | null,
@@ -42,7 +35,7 @@ export function chooseEngine(
 
 export function recordSearch(query: string, engineId: EngineId): AppThunk {
   return (dispatch, getState) => {
-    if (selectKeepsHistory(getState())) {
+    if (getState().settings.historyEnabled) {
       dispatch(
         historyEntryAdded({
           id: createId(),
@@ -57,7 +50,7 @@ export function recordSearch(query: string, engineId: EngineId): AppThunk {
 
 export function recordUse(use: Omit<RecentUse, 'at'>): AppThunk {
   return (dispatch, getState) => {
-    if (selectKeepsHistory(getState())) {
+    if (getState().settings.historyEnabled) {
       dispatch(
         recentUseAdded({
           ...use,

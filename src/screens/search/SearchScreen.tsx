@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import type { EngineId } from '../../constants/engines';
 import { MAX_QUERY_LENGTH } from '../../constants/limits';
 import { useBackAction } from '../../hooks/useBackAction';
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSearchWindowState } from '../../hooks/useSearchWindowState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
@@ -19,6 +19,7 @@ import { routeQuery } from '../../search/routeQuery';
 import type { SourceId } from '../../search/sources/createSearchSources';
 import { chooseEngine, selectEngineId } from '../../store/searchThunks';
 import { selectWidgetConfig } from '../../store/selectors';
+import { waitUntilLoaded } from '../../store/waitUntilLoaded';
 import type { LaunchRequest, LaunchRoute } from '../../types/launch';
 import { parseWebUrl } from '../../utils/parseWebUrl';
 import { SearchField } from './SearchField';
@@ -49,14 +50,13 @@ export function SearchScreen({
   onOpenPrivateBrowser,
 }: SearchScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { intents } = useServices();
+  const { services, store } = useRuntime();
   const { hasFocus, isResumed } = useSearchWindowState();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { widgetId, route } = request;
   const launchScope = ROUTE_SCOPES[route] ?? null;
 
-  const prefixes = useAppSelector(state => state.settings.enginePrefixes);
   const chosenEngineId = useAppSelector(state =>
     selectEngineId(state, widgetId),
   );
@@ -74,6 +74,7 @@ export function SearchScreen({
     removePrefix,
   } = useSearchInput(request.text);
   const [isPrivate, setIsPrivate] = useState(route === 'privateSearch');
+  const [lastPrivateQuery, setLastPrivateQuery] = useState<string | null>(null);
   const [scope, setScope] = useState(launchScope);
   const [sheet, setSheet] = useState<SearchSheet | null>(null);
 
@@ -117,21 +118,29 @@ export function SearchScreen({
     [dispatch, widgetId, removePrefix],
   );
 
-  const submitText = (
+  const submitText = async (
     submittedText: string,
     options?: { isPrivate: boolean },
-  ): void => {
-    const routed = routeQuery(submittedText, prefixes);
+  ): Promise<void> => {
+    // The field is drawn before the stored engine and prefixes have loaded.
+    await waitUntilLoaded(store);
+    const state = store.getState();
+    const routed = routeQuery(submittedText, state.settings.enginePrefixes);
     if (routed.query !== '' && routed.query.length <= MAX_QUERY_LENGTH) {
       actions.searchWeb(routed.query, {
         ...options,
-        engineId: routed.prefixEngineId ?? chosenEngineId,
+        engineId: routed.prefixEngineId ?? selectEngineId(state, widgetId),
       });
     }
   };
 
+  const togglePrivate = (): void => {
+    setLastPrivateQuery(query);
+    setIsPrivate(!isPrivate);
+  };
+
   const startVoiceSearch = (): void => {
-    intents.recognizeSpeech().then(
+    services.intents.recognizeSpeech().then(
       spokenText => spokenText !== null && fillQuery(spokenText),
       () => showToast(t('search.noVoice')),
     );
@@ -168,13 +177,15 @@ export function SearchScreen({
           shouldFocus={hasFocus && !isCovered && sheet === null}
           onChangeText={setText}
           onSubmit={submitText}
-          onTogglePrivate={() => setIsPrivate(!isPrivate)}
+          onTogglePrivate={togglePrivate}
           onPressEngine={() => setSheet({ type: 'engines' })}
           onPressVoice={startVoiceSearch}
         />
         <SearchResults
           view={view}
-          mustStayOnDevice={isPrivate || isExternal}
+          mustStayOnDevice={
+            isPrivate || isExternal || query === lastPrivateQuery
+          }
           onSelectEngine={selectEngine}
         />
       </Screen>

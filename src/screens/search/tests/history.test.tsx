@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderSearchApp,
@@ -87,6 +88,16 @@ describe('in private search', () => {
       request: { route: 'privateSearch' },
     });
     await typeQuery('gift');
+    expect(services.suggestServer.requests).toEqual([]);
+  });
+
+  test('switching it off does not send the private text for suggestions', async () => {
+    const { services } = await renderSearchApp({
+      request: { route: 'privateSearch' },
+    });
+    await typeQuery('gift');
+    await pressControl('switch', 'Private search');
+    await advanceTime(1000);
     expect(services.suggestServer.requests).toEqual([]);
   });
 
