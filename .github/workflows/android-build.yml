@@ -46,8 +46,7 @@ jobs:
           PERCH_RELEASE_KEY_ALIAS: ${{ secrets.PERCH_RELEASE_KEY_ALIAS }}
           PERCH_RELEASE_KEY_PASSWORD: ${{ secrets.PERCH_RELEASE_KEY_PASSWORD }}
         run: >-
-          ./gradlew :app:testReleaseUnitTest :app:assembleRelease
-          -PreactNativeArchitectures=armeabi-v7a,arm64-v8a
+          ./gradlew :app:testReleaseUnitTest :app:assembleRelease -PreactNativeArchitectures=armeabi-v7a,arm64-v8a
 
       - uses: actions/upload-artifact@v4
         with:

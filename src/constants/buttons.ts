@@ -25,7 +25,7 @@ export interface ButtonType {
   parameter?: ButtonParameter;
 }
 
-const catalogue = {
+const catalog = {
   voiceSearch: { category: 'search', icon: 'mic' },
   privateSearch: { category: 'search', icon: 'venetian-mask' },
   switchEngine: { category: 'search', icon: 'arrow-left-right' },
@@ -166,7 +166,7 @@ const catalogue = {
 } satisfies Record<string, ButtonType>;
 
 /** Stored in configs and dispatched by Kotlin, so a key must never be renamed. */
-export type ButtonKey = keyof typeof catalogue;
+export type ButtonKey = keyof typeof catalog;
 
-export const BUTTONS: Record<ButtonKey, ButtonType> = catalogue;
-export const BUTTON_KEYS = Object.keys(catalogue) as ButtonKey[];
+export const BUTTONS: Record<ButtonKey, ButtonType> = catalog;
+export const BUTTON_KEYS = Object.keys(catalog) as ButtonKey[];

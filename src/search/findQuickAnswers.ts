@@ -38,7 +38,7 @@ function findArithmetic(text: string): QuickAnswer | null {
   if (result !== null) {
     return { type: 'arithmetic', expression: text, result };
   }
-  // Other errors usually mean that the text is unfinished, or is not a sum.
+  // Other errors usually mean that the text is unfinished, or is not an expression.
   const { error } = getEvaluation(text);
   const hasAmbiguousComma =
     error === 'invalidNumber' && /\d,\d{3}/.test(expression);
@@ -84,7 +84,7 @@ function findPhoneNumber(query: string): QuickAnswer | null {
   return isPhoneNumber ? { type: 'phone', phoneNumber: text } : null;
 }
 
-/** Returns every reading of `query`: `950-1200` is both a sum and a number. */
+/** Returns every reading of `query`: `950-1200` is both an expression and a phone number. */
 export function findQuickAnswers(query: string): QuickAnswer[] {
   if (DATE.test(normalizeSymbols(query))) {
     return [];

@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from './removeInvisibleCharacters';
+
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** A run of digits and separators, or one other character. */
@@ -6,9 +8,7 @@ const TOKEN = /[\d.,](?:[\d.,']| (?=\d))*|\S/g;
 /** Converts the digits, operators and spaces of any keyboard to ASCII. */
 export function convertToAscii(text: string): string {
   return (
-    text
-      // Zero-width spaces and bidirectional controls, which come with pasted text.
-      .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    removeInvisibleCharacters(text)
       // NFKC is avoided because it turns 2² into 22.
       .replace(/[！-～]/g, character =>
         String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),

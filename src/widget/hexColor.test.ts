@@ -1,11 +1,11 @@
-import { isHexColor, normaliseHexColor, parseHexColor } from './hexColor';
+import { isHexColor, normalizeHexColor, parseHexColor } from './hexColor';
 
 test.each([
   ['3ddc84', '#3DDC84'],
   ['  #3d dc 84 ', '#3DDC84'],
   ['803ddc84', '#803DDC84'],
 ])('normalises "%s" to %s', (text, expectedHex) => {
-  expect(normaliseHexColor(text)).toBe(expectedHex);
+  expect(normalizeHexColor(text)).toBe(expectedHex);
 });
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   'green',
   '#GGGGGG',
 ])('rejects "%s"', text => {
-  expect(normaliseHexColor(text)).toBeNull();
+  expect(normalizeHexColor(text)).toBeNull();
 });
 
 test('isHexColor requires the leading #', () => {

@@ -13,7 +13,7 @@ export function isHexColor(text: string): boolean {
 }
 
 /** Accepts any case, spaces and a missing `#`. Returns null for any other `text`. */
-export function normaliseHexColor(text: string): string | null {
+export function normalizeHexColor(text: string): string | null {
   const digits = text.replace(/\s/g, '').replace(/^#/, '');
   const colorHex = `#${digits}`;
   return isHexColor(colorHex) ? colorHex.toUpperCase() : null;

@@ -13,7 +13,7 @@ import {
   renderPicker,
   saveButtons,
   saveConfig,
-} from '../support/studio';
+} from '../support/editor';
 
 test('acceptance check 1: a first widget appears with the chosen colour and size', async () => {
   const { services } = await renderApp({

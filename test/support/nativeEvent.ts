@@ -1,6 +1,6 @@
 import { createEmitter } from '../../src/utils/createEmitter';
 
-/** Stands in for a TurboModule's EventEmitter property. `emit` plays the Kotlin side. */
+/** Fakes a TurboModule's EventEmitter property. `emit` simulates an event from Kotlin. */
 export function createNativeEvent() {
   const { subscribe, emit } = createEmitter();
   return Object.assign(listener => ({ remove: subscribe(listener) }), { emit });

@@ -40,7 +40,7 @@ export function ColorMixer(): ReactElement {
   return (
     <View style={styles.mixer}>
       <SliderRow
-        label={t('editor.colour.hue')}
+        label={t('editor.color.hue')}
         value={hsl.h}
         maxValue={MAX_HUE}
         unit="degrees"
@@ -48,7 +48,7 @@ export function ColorMixer(): ReactElement {
         onChange={h => mixColor({ h })}
       />
       <SliderRow
-        label={t('editor.colour.saturation')}
+        label={t('editor.color.saturation')}
         value={hsl.s}
         maxValue={100}
         unit="percent"
@@ -56,7 +56,7 @@ export function ColorMixer(): ReactElement {
         onChange={s => mixColor({ s })}
       />
       <SliderRow
-        label={t('editor.colour.lightness')}
+        label={t('editor.color.lightness')}
         value={hsl.l}
         maxValue={100}
         unit="percent"

@@ -32,19 +32,19 @@ export function ColorSection(): ReactElement {
   const [isMixerOpen, setIsMixerOpen] = useState(false);
 
   return (
-    <Section title={t('editor.colour.title')}>
+    <Section title={t('editor.color.title')}>
       <Card hasDividers>
         <View style={styles.picker}>
           <View
             role="radiogroup"
             collapsable={false}
-            aria-label={t('editor.colour.title')}
+            aria-label={t('editor.color.title')}
             style={styles.swatches}
           >
             {SWATCHES.map(({ name, colorHex }) => (
               <ColorSwatch
                 key={name}
-                label={t(`editor.colour.swatches.${name}`)}
+                label={t(`editor.color.swatches.${name}`)}
                 colorHex={colorHex}
               />
             ))}
@@ -59,8 +59,8 @@ export function ColorSection(): ReactElement {
               <HexField />
             </View>
             <Button
-              label={t('editor.colour.mix')}
-              aria-label={t('editor.colour.mixLabel')}
+              label={t('editor.color.mix')}
+              aria-label={t('editor.color.mixLabel')}
               aria-expanded={isMixerOpen}
               icon={isMixerOpen ? 'chevron-up' : 'palette'}
               variant={isMixerOpen ? 'tonal' : 'neutral'}
@@ -73,8 +73,8 @@ export function ColorSection(): ReactElement {
         {apiLevel >= WALLPAPER_COLORS_API && (
           <SwitchRow
             icon="wallpaper"
-            title={t('editor.colour.wallpaper')}
-            subtitle={t('editor.colour.wallpaperHint')}
+            title={t('editor.color.wallpaper')}
+            subtitle={t('editor.color.wallpaperHint')}
             isOn={usesWallpaper}
             onChange={dynamicColor =>
               updateDraft({ dynamicColor, hexText: null })

@@ -11,7 +11,7 @@ import {
   moveSlider,
   renderEditor,
   saveConfig,
-} from '../../../test/support/studio';
+} from '../../../test/support/editor';
 import * as touchableModule from '../../components/Touchable';
 import { configEnginesChanged } from '../../store/configsSlice';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
-import { normaliseHexColor } from '../../widget/hexColor';
+import { normalizeHexColor } from '../../widget/hexColor';
 import { createColorChanges, isHexTextValid } from './draftRules';
 import { useDraftField, useDraftSelector, useDraftStore } from './useDraft';
 
@@ -16,7 +16,7 @@ export function HexField(): ReactElement {
   const isValid = isHexTextValid(hexText);
 
   const changeText = (text: string): void => {
-    const colorHex = normaliseHexColor(text);
+    const colorHex = normalizeHexColor(text);
     updateDraft({
       ...(colorHex && createColorChanges(colorHex)),
       hexText: text,
@@ -25,10 +25,10 @@ export function HexField(): ReactElement {
 
   return (
     <TextField
-      label={t('editor.colour.hex')}
+      label={t('editor.color.hex')}
       isLabelHidden
       value={hexText ?? pickedHex}
-      placeholder={t('editor.colour.hexPlaceholder')}
+      placeholder={t('editor.color.hexPlaceholder')}
       // Every colour is incomplete while it is being typed.
       error={isValid || hasFocus ? null : t('editor.errors.colorHex')}
       autoCapitalize="characters"

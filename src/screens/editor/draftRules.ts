@@ -1,7 +1,7 @@
 import { safeParse } from 'valibot';
 import { widgetConfigSchema } from '../../store/schemas';
 import type { WidgetConfig, WidgetStyle } from '../../types/widget';
-import { normaliseHexColor } from '../../widget/hexColor';
+import { normalizeHexColor } from '../../widget/hexColor';
 import type { Draft } from './draftStore';
 
 const EXPLAINED_FIELDS = ['name', 'colorHex', 'buttons'] as const;
@@ -17,7 +17,7 @@ type DraftValidation =
 
 /** An empty field is valid: it keeps the current colour. */
 export function isHexTextValid(hexText: string | null): boolean {
-  return !hexText?.trim() || normaliseHexColor(hexText) !== null;
+  return !hexText?.trim() || normalizeHexColor(hexText) !== null;
 }
 
 /** Selects `colorHex`, or the automatic colour when it is null. */

@@ -9,7 +9,7 @@ import {
   enterText,
   renderPicker,
   saveButtons,
-} from '../../../test/support/studio';
+} from '../../../test/support/editor';
 import { BUTTON_KEYS, BUTTONS } from '../../constants/buttons';
 import { i18n } from '../../locales/i18n';
 

@@ -11,14 +11,14 @@ import type { ButtonSlot } from '../../types/widget';
 import { createButtonSlot } from '../../widget/createWidgetConfig';
 import { PreviewLayout } from '../editor/PreviewLayout';
 import { useDraftField } from '../editor/useDraft';
-import { ButtonCatalogue } from './ButtonCatalogue';
+import { ButtonCatalog } from './ButtonCatalog';
 import { ButtonCounter } from './ButtonCounter';
 import { ParameterSheet } from './ParameterSheet';
 import { SlotList } from './SlotList';
 import { useButtonStates } from './useButtonStates';
 
 /** Holds the catalogue still under the finger while the list above it grows. */
-const CATALOGUE_ANCHOR = { minIndexForVisible: 1 };
+const CATALOG_ANCHOR = { minIndexForVisible: 1 };
 
 export function ButtonPickerScreen({
   navigation,
@@ -62,7 +62,7 @@ export function ButtonPickerScreen({
 
   return (
     <PreviewLayout
-      maintainVisibleContentPosition={CATALOGUE_ANCHOR}
+      maintainVisibleContentPosition={CATALOG_ANCHOR}
       header={
         <ScreenHeader title={t('picker.title')} onBack={navigation.goBack}>
           <ButtonCounter buttonCount={slots.length} />
@@ -76,7 +76,7 @@ export function ButtonPickerScreen({
           onRemove={removeSlot}
         />
       </Section>
-      <ButtonCatalogue onPress={selectButton} />
+      <ButtonCatalog onPress={selectButton} />
       {editedSlot && (
         <ParameterSheet
           slot={editedSlot}

@@ -50,7 +50,7 @@ export const ButtonTile = memo(function ButtonTileView({
         },
       ]}
     >
-      <View style={isUnsupported && styles.greyed}>
+      <View style={isUnsupported && styles.dimmed}>
         <Icon name={icon} size={24} color={color} />
       </View>
       <AppText variant="small" color={color} style={styles.label}>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderRadius: 16,
   },
-  greyed: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
   label: { textAlign: 'center' },
   marker: { position: 'absolute', top: 7, end: 7 },
 });

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import {
   findPhoneNumberError,
-  normalisePhoneNumber,
+  normalizePhoneNumber,
   type SlotParameter,
 } from './parameterRules';
 
@@ -36,7 +36,7 @@ export function PhoneNumberForm({
   const [storedNumber, setStoredNumber] = useState(initialNumber || null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isStored = text === storedNumber;
-  const phoneNumber = isStored ? text : normalisePhoneNumber(text);
+  const phoneNumber = isStored ? text : normalizePhoneNumber(text);
   const error = isStored ? null : findPhoneNumberError(phoneNumber);
 
   const pickContact = async (): Promise<void> => {

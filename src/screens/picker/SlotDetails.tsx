@@ -39,7 +39,7 @@ export const SlotDetails = memo(function SlotDetailsView({
     : (slot.paramLabel ?? slot.param);
   const content = (
     <>
-      <View style={isUnsupported && styles.greyed}>
+      <View style={isUnsupported && styles.dimmed}>
         <IconTile icon={icon} size={36} />
       </View>
       <View style={styles.text}>
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 8,
   },
-  greyed: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
   text: { flex: 1 },
   title: {
     flexDirection: 'row',

@@ -1,11 +1,11 @@
-import { findPhoneNumberError, normalisePhoneNumber } from './parameterRules';
+import { findPhoneNumberError, normalizePhoneNumber } from './parameterRules';
 
 test.each([
   ['\u202A+44 7700 900123\u202C', '+44 7700 900123'],
   ['０２０–７９４６', '020-7946'],
   [' TEL:112', '112'],
 ])('normalises the pasted number %j', (text, expected) => {
-  expect(normalisePhoneNumber(text)).toBe(expected);
+  expect(normalizePhoneNumber(text)).toBe(expected);
 });
 
 test.each([

@@ -5,7 +5,7 @@ export type SlotParameter = Pick<ButtonSlot, 'param' | 'paramLabel'>;
 
 const MAX_PHONE_NUMBER_LENGTH = 64;
 /** Digits with separators, pauses (`,` `;`) and service-code keys (`*` `#`). */
-const DIALLABLE_TEXT = /^\(?\+?[\p{Nd}\s().,;*#/-]+$/u;
+const DIALABLE_TEXT = /^\(?\+?[\p{Nd}\s().,;*#/-]+$/u;
 
 export function findLinkError(
   text: string,
@@ -19,7 +19,7 @@ export function findLinkError(
 }
 
 /** Removes what pasting adds: direction marks, wide forms and typographic dashes. */
-export function normalisePhoneNumber(text: string): string {
+export function normalizePhoneNumber(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -28,7 +28,7 @@ export function normalisePhoneNumber(text: string): string {
     .replace(/^tel:\s*/i, '');
 }
 
-/** `phoneNumber` comes from `normalisePhoneNumber`. */
+/** `phoneNumber` comes from `normalizePhoneNumber`. */
 export function findPhoneNumberError(
   phoneNumber: string,
 ): 'empty' | 'invalid' | 'tooLong' | null {
@@ -38,7 +38,7 @@ export function findPhoneNumberError(
   if (phoneNumber.length > MAX_PHONE_NUMBER_LENGTH) {
     return 'tooLong';
   }
-  return DIALLABLE_TEXT.test(phoneNumber) && /\p{Nd}/u.test(phoneNumber)
+  return DIALABLE_TEXT.test(phoneNumber) && /\p{Nd}/u.test(phoneNumber)
     ? null
     : 'invalid';
 }

@@ -8,7 +8,7 @@ import {
   renderComponent,
 } from '../../../test/support/render';
 import { createHistoryEntry } from '../../../test/support/storage';
-import { enterText } from '../../../test/support/studio';
+import { enterText } from '../../../test/support/editor';
 import { configSaved } from '../../store/configsSlice';
 import { historyEntryAdded } from '../../store/historySlice';
 import { appHidden, sourceToggled } from '../../store/settingsSlice';

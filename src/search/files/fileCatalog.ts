@@ -21,10 +21,10 @@ export interface FileCatalog {
   readonly listings: ReadonlyMap<string, Listing>;
   /** By storage key. */
   readonly shards: ReadonlyMap<string, Shard>;
-  load(onProgress: () => void): Promise<void>;
+  loadShards(onProgress: () => void): Promise<void>;
   applyChanges(changes: ListingChanges): Promise<void>;
   /** Writes the shards that changed. After a failure, the next call retries. */
-  save(): Promise<void>;
+  saveShards(): Promise<void>;
 }
 
 function packPages(pages: DirectoryPage[]): DirectoryPage[][] {
@@ -81,7 +81,7 @@ export function createFileCatalog(
     );
   }
 
-  async function load(onProgress: () => void): Promise<void> {
+  async function loadShards(onProgress: () => void): Promise<void> {
     for (const key of await listShardKeys(storage).catch(() => [])) {
       const pages = await readShardPages(storage, key);
       if (pages === null) {
@@ -108,7 +108,7 @@ export function createFileCatalog(
     }
   }
 
-  async function save(): Promise<void> {
+  async function saveShards(): Promise<void> {
     for (const key of [...unsavedKeys]) {
       const shard = shards.get(key);
       try {
@@ -122,5 +122,5 @@ export function createFileCatalog(
     }
   }
 
-  return { listings, shards, load, applyChanges, save };
+  return { listings, shards, loadShards, applyChanges, saveShards };
 }

@@ -2,6 +2,7 @@ import type { FileSystemService } from '../../services/fileSystem';
 import type { KeyValueStorage } from '../../services/storage';
 import type { Unsubscribe } from '../../types/subscription';
 import { createEmitter } from '../../utils/createEmitter';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { parseQuery } from '../matching/parseQuery';
 import { createFileCatalog, type FileCatalog } from './fileCatalog';
 import type { FileHit } from './fileHit';
@@ -58,16 +59,10 @@ export function createFileIndex({
   const changes = createEmitter();
   let catalog = createFileCatalog(storage, yieldToInput);
   let status = IDLE_STATUS;
-  let lastTask: Promise<unknown> = Promise.resolve();
   let queuedRefresh: Promise<void> | null = null;
 
-  /** Runs tasks one at a time, so that a write cannot overtake `clear`. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task);
-    // The caller receives the failure; the next task runs regardless.
-    lastTask = result.catch(() => null);
-    return result;
-  }
+  // One task runs at a time, so that a write cannot overtake `clear`.
+  const enqueueTask = createSerialQueue();
 
   function updateStatus(update: Partial<FileIndexStatus> = {}): void {
     let fileCount = 0;
@@ -91,7 +86,7 @@ export function createFileIndex({
     queuedRefresh = null;
     if (status.phase === 'idle') {
       reportProgress({ phase: 'loading' });
-      await target.load(reportProgress);
+      await target.loadShards(reportProgress);
     }
     reportProgress({ phase: target.listings.size > 0 ? 'ready' : 'indexing' });
     const { isLimitReached } = await updateCatalog(target, {

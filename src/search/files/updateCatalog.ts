@@ -29,7 +29,7 @@ export async function updateCatalog(
       await catalog.applyChanges(changes);
       changes.clear();
       onChange();
-      await catalog.save();
+      await catalog.saveShards();
       appliedAtMs = Date.now();
     }
   }
@@ -55,6 +55,6 @@ export async function updateCatalog(
   unvisitedPaths.forEach(path => changes.set(path, null));
   await applyChanges();
   // Retries failed writes, and removes invalid chunks, when nothing changed.
-  await catalog.save();
+  await catalog.saveShards();
   return result;
 }

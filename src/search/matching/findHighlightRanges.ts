@@ -1,4 +1,4 @@
-import { type CharacterFolder, foldCharacter } from './foldCharacter';
+import { type FoldFunction, foldCharacter } from './foldCharacter';
 import { type FoldedText, foldText, hasNonLatinLetters } from './foldText';
 import {
   type MatchRule,
@@ -24,7 +24,7 @@ interface Spelling {
 /** A character with the marks and jamo that are drawn as part of it. */
 const GRAPHEME = /^.[\p{M}\u1160-\u11ff\uff9e\uff9f]*/u;
 
-function createSpelling(text: string, fold: CharacterFolder): Spelling {
+function createSpelling(text: string, fold: FoldFunction): Spelling {
   const sourceOffsets: number[] = [];
   return { folded: foldText(text, fold, sourceOffsets), sourceOffsets };
 }

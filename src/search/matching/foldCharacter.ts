@@ -18,7 +18,7 @@ export interface FoldedCharacter {
   letters: string;
 }
 
-export type CharacterFolder = (codePoint: number) => FoldedCharacter;
+export type FoldFunction = (codePoint: number) => FoldedCharacter;
 
 /** Diacritics, Hebrew and Arabic vowel points, tatweel, nukta and selectors. */
 const ACCENTS =
@@ -107,9 +107,9 @@ function classifyCharacter(character: string): FoldedCharacter {
 }
 
 /** Runs `fold` once per distinct character, since normalising is slow. */
-export function createCharacterFolder(
+export function createFoldFunction(
   fold: (character: string) => FoldedCharacter,
-): CharacterFolder {
+): FoldFunction {
   const cache = new Map<number, FoldedCharacter>();
   return codePoint => {
     let folded = cache.get(codePoint);
@@ -122,4 +122,4 @@ export function createCharacterFolder(
 }
 
 /** Removes the differences of case, accent, width and kana script. */
-export const foldCharacter = createCharacterFolder(classifyCharacter);
+export const foldCharacter = createFoldFunction(classifyCharacter);

@@ -1,5 +1,5 @@
 import {
-  type CharacterFolder,
+  type FoldFunction,
   type CharacterKind,
   foldCharacter,
 } from './foldCharacter';
@@ -52,7 +52,7 @@ function isWordBoundary(
  */
 export function foldText(
   text: string,
-  fold: CharacterFolder = foldCharacter,
+  fold: FoldFunction = foldCharacter,
   sourceOffsets?: number[],
 ): FoldedText {
   const wordStarts: number[] = [];

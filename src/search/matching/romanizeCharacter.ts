@@ -1,10 +1,10 @@
 // any-ascii holds 0.5 MB of tables. Import this module by name only: Metro then
 // evaluates it on first use, which is the first label in a non-Latin script.
 import anyAscii from 'any-ascii';
-import { createCharacterFolder, foldCharacter } from './foldCharacter';
+import { createFoldFunction, foldCharacter } from './foldCharacter';
 
 /** Like `foldCharacter`, but spells each letter in a-z. */
-export const romanizeCharacter = createCharacterFolder(character => {
+export const romanizeCharacter = createFoldFunction(character => {
   const folded = foldCharacter(character.codePointAt(0)!);
   if (folded.letters === '') {
     return folded;

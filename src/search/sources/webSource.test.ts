@@ -39,7 +39,7 @@ test('asks the current engine only', async () => {
   ]);
 });
 
-test('gives up 2 s after sending', async () => {
+test('times out 2 s after sending', async () => {
   const { groups, search, server } = await startSource();
   server.latencyMs = 5000;
   search('wea');

@@ -27,27 +27,30 @@ function scheduleRequest(
 ): Unsubscribe {
   const controller = new AbortController();
 
-  function cancel(): void {
+  function cancelRequest(): void {
     clearTimeout(debounceTimer);
     clearTimeout(timeoutTimer);
     controller.abort();
   }
 
-  function settle(suggestions: string[] | null): void {
+  function settleRequest(suggestions: string[] | null): void {
     if (!controller.signal.aborted) {
-      cancel();
+      cancelRequest();
       onSettled(suggestions);
     }
   }
 
-  const timeoutTimer = setTimeout(() => settle(null), DEBOUNCE_MS + TIMEOUT_MS);
+  const timeoutTimer = setTimeout(
+    () => settleRequest(null),
+    DEBOUNCE_MS + TIMEOUT_MS,
+  );
   const debounceTimer = setTimeout(() => {
     provider.suggest(query, controller.signal).then(
-      result => settle(result.suggestions),
-      () => settle(null),
+      result => settleRequest(result.suggestions),
+      () => settleRequest(null),
     );
   }, DEBOUNCE_MS);
-  return cancel;
+  return cancelRequest;
 }
 
 export function createWebSource(

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderSearchApp } from '../../../../test/support/render';
 import { typeQuery } from '../../../../test/support/search';
 
-test('the result of a sum can be copied', async () => {
+test('the result of an expression can be copied', async () => {
   const { services } = await renderSearchApp();
   await typeQuery('18% * 240');
   await pressButton('Copy');

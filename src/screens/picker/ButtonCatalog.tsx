@@ -16,13 +16,11 @@ import { useButtonStates } from './useButtonStates';
 const COLUMN_COUNT = 4;
 const TILE_MARGIN = 3;
 
-interface ButtonCatalogueProps {
+interface ButtonCatalogProps {
   onPress: (buttonKey: ButtonKey) => void;
 }
 
-export function ButtonCatalogue({
-  onPress,
-}: ButtonCatalogueProps): ReactElement {
+export function ButtonCatalog({ onPress }: ButtonCatalogProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const slots = useDraftSelector(draft => draft.buttons);

@@ -12,26 +12,46 @@ function findButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function getCentre(locator) {
+async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];
 }
 
 async function dragBetween(page, source, target) {
-  const [start, end] = [await getCentre(source), await getCentre(target)];
+  const [start, end] = [await getCenter(source), await getCenter(target)];
   await page.mouse.move(...start);
   await page.mouse.down();
   await page.mouse.move(...end, { steps: 20 });
   await page.mouse.up();
 }
 
-test('designs a bar, drags a button, saves and pins it', async () => {
+async function openNewWidget() {
   const page = await preview.openPage('start=app&fresh');
   await findButton(page, 'New widget').click();
+  return page;
+}
+
+async function saveConfig(page) {
+  await findButton(page, 'Save').click();
+  await findButton(page, 'Add to home screen').waitFor();
+  return page.evaluate(() => window.perch.runtime.store.getState().configs[0]);
+}
+
+test('saves the size, colour and transparency that were set', async () => {
+  const page = await openNewWidget();
   await page.getByRole('radio', { name: '5×1' }).click();
   await page.getByLabel('Hex colour').fill(' 3ddc84');
   await page.getByRole('slider', { name: 'Transparency' }).click();
 
+  const { size, colorHex, transparency } = await saveConfig(page);
+  assert.deepEqual(
+    { size, colorHex, transparency },
+    { size: '5x1', colorHex: '#3DDC84', transparency: 50 },
+  );
+});
+
+test('a drag reorders the buttons', async () => {
+  const page = await openNewWidget();
   await findButton(page, 'Buttons').click();
   await page.getByRole('tab', { name: 'Utilities' }).click();
   await page.getByRole('checkbox', { name: 'Calculator' }).click();
@@ -41,23 +61,23 @@ test('designs a bar, drags a button, saves and pins it', async () => {
     findButton(page, 'Reorder Image lens'),
   );
   await page.keyboard.press('Escape');
-  await findButton(page, 'Save').click();
-  await findButton(page, 'Add to home screen').click();
-  await page.getByText('On home screen').waitFor();
 
-  const [config] = await page.evaluate(
-    () => window.perch.runtime.store.getState().configs,
-  );
-  assert.equal(config.size, '5x1');
-  assert.equal(config.colorHex, '#3DDC84');
-  assert.equal(config.transparency, 50);
+  const { buttons } = await saveConfig(page);
   assert.deepEqual(
-    config.buttons.map(slot => slot.type),
+    buttons.map(slot => slot.type),
     ['voiceSearch', 'calculator', 'imageLens', 'flashlight'],
   );
+});
 
+test('a saved and pinned bar appears on the home screen', async () => {
+  const page = await openNewWidget();
+  await saveConfig(page);
+  await findButton(page, 'Add to home screen').click();
+  await page.getByText('On home screen').waitFor();
   await page.keyboard.press('Escape');
-  await findButton(page, 'Calculator').waitFor();
+
+  await findButton(page, 'Perch').waitFor();
+  assert.equal(await findButton(page, 'Flashlight').count(), 1);
 });
 
 test(
