@@ -116,6 +116,12 @@ export const scenes = [
     await pressButton(page, 'URL or query');
     await typeWithKeyboard(page, 'Web address or search', 'bbc.co.uk/weather');
   }),
+  createScene('picker-discard', '', async page => {
+    await openPicker(page, 'Search');
+    await pressButton(page, 'URL or query');
+    await page.getByLabel('Web address or search').fill('bbc.co');
+    await page.keyboard.press('Escape');
+  }),
   createScene('picker-phone', '', async page => {
     await openPicker(page, 'Navigation');
     await pressButton(page, 'Speed dial');

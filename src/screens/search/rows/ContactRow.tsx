@@ -19,8 +19,11 @@ function renderSubtitle({ match, query }: ContactRowProps): ReactNode {
   if (matchedText) {
     return <HighlightedText text={matchedText} query={query} />;
   }
-  const phone = match.item.phones.at(0);
-  return phone && [phone.number, phone.label].filter(Boolean).join(' · ');
+  const { phones } = match.item;
+  // The label only helps to tell several numbers apart.
+  return phones.length > 1
+    ? [phones[0].number, phones[0].label].filter(Boolean).join(' · ')
+    : phones.at(0)?.number;
 }
 
 export function ContactRow({ match, query }: ContactRowProps): ReactElement {

@@ -40,7 +40,7 @@ test('shows partial results and progress while indexing', async () => {
   });
   await typeQuery('report', 3500);
   expect(screen.getByText('report.pdf')).toBeOnTheScreen();
-  expect(screen.getByText(/found so far/)).toBeOnTheScreen();
+  expect(screen.getByText(/checked so far/)).toBeOnTheScreen();
 });
 
 test('finds a file downloaded since Search last opened', async () => {
