@@ -4,6 +4,7 @@ import { createRuntime } from '../src/runtime';
 import { waitUntilLoaded } from '../src/store/waitUntilLoaded';
 import { emulateFontScale } from './emulateFontScale';
 import { createFakeServices } from './fakes/createFakeServices';
+import { NO_OP_PROVIDERS } from './fakes/providers';
 import { PhoneScreen } from './PhoneScreen';
 import { parsePreviewOptions } from './previewOptions';
 import { seedSearches } from './sample/searches';
@@ -16,6 +17,9 @@ async function startPreview(): Promise<void> {
     emulateFontScale(options.fontScale);
   }
   const services = createFakeServices(options);
+  if (options.hasProviders) {
+    Object.assign(services, NO_OP_PROVIDERS);
+  }
   const runtime = createRuntime(services);
   await waitUntilLoaded(runtime.store);
 

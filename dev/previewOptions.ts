@@ -6,6 +6,7 @@ export interface PreviewOptions extends PhoneOptions {
   /** The launcher, the main app, or a route of the search window. */
   start: 'launcher' | 'app' | LaunchRoute;
   isFreshInstall: boolean;
+  hasProviders: boolean;
   fontScale: number;
 }
 
@@ -18,6 +19,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
   return {
     start: (parameters.get('start') ?? 'launcher') as PreviewOptions['start'],
     isFreshInstall,
+    hasProviders: parameters.has('providers'),
     fontScale: Number(parameters.get('fontScale') ?? 1),
     apiLevel: Number(parameters.get('api') ?? 36),
     isOnline: !parameters.has('offline'),
