@@ -170,3 +170,7 @@ export type ButtonKey = keyof typeof catalog;
 
 export const BUTTONS: Record<ButtonKey, ButtonType> = catalog;
 export const BUTTON_KEYS = Object.keys(catalog) as ButtonKey[];
+
+export function isScreenRecordButton(key: string): boolean {
+  return key === 'screenRecordMic' || key === 'screenRecordInternal';
+}

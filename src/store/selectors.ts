@@ -24,11 +24,19 @@ export function selectStorageFault(state: RootState): StorageFault | null {
   return corruptKinds.length > 0 ? 'corrupt' : null;
 }
 
+/** Undefined until the permissions have been read. */
+export function selectIsGranted(
+  state: RootState,
+  permission: PermissionId,
+): boolean | undefined {
+  return state.device.grantedPermissions?.includes(permission);
+}
+
 export function selectHasPermission(
   state: RootState,
   permission: PermissionId,
 ): boolean {
-  return state.device.grantedPermissions?.includes(permission) ?? false;
+  return selectIsGranted(state, permission) ?? false;
 }
 
 /** The config shown by `widgetId`; undefined for the default bar or no widget. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ButtonCounter } from '../picker/ButtonCounter';
@@ -39,7 +39,7 @@ export function ButtonsRow({ onPress }: ButtonsRowProps): ReactElement {
       trailing={
         <>
           <ButtonCounter buttonCount={buttons.length} />
-          <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
+          <Chevron />
         </>
       }
       onPress={onPress}

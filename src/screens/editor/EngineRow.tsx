@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EngineBadge } from '../../components/EngineBadge';
 import { EngineSheet } from '../../components/EngineSheet';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { ListRow } from '../../components/ListRow';
 import { ENGINES } from '../../constants/engines';
 import { useDraftField } from './useDraft';
@@ -17,9 +17,7 @@ export function EngineRow(): ReactElement {
         title={t('editor.engine')}
         subtitle={ENGINES[engineId].name}
         leading={<EngineBadge engineId={engineId} size={40} />}
-        trailing={
-          <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
-        }
+        trailing={<Chevron />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

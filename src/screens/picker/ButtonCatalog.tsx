@@ -30,7 +30,7 @@ export function ButtonCatalog({ onPress }: ButtonCatalogProps): ReactElement {
   const columnCount = Math.floor(COLUMN_COUNT / Math.max(1, fontScale));
 
   return (
-    <Section title={t('picker.catalogue')}>
+    <Section title={t('picker.catalog')}>
       <CategoryTabs selectedCategory={category} onSelect={setCategory} />
       <View style={styles.grid}>
         {BUTTON_KEYS.filter(key => BUTTONS[key].category === category).map(

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PermissionSheet } from '../../components/PermissionSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { BUTTONS, type ButtonKey } from '../../constants/buttons';
+import {
+  BUTTONS,
+  isScreenRecordButton,
+  type ButtonKey,
+} from '../../constants/buttons';
 import { MAX_BUTTON_COUNT } from '../../constants/limits';
 import { useToast } from '../../hooks/useToast';
 import type { EditorStackProps } from '../../navigation/routes';
@@ -17,7 +21,7 @@ import { ParameterSheet } from './ParameterSheet';
 import { SlotList } from './SlotList';
 import { useButtonStates } from './useButtonStates';
 
-/** Holds the catalogue still under the finger while the list above it grows. */
+/** Holds the catalog still under the finger while the list above it grows. */
 const CATALOG_ANCHOR = { minIndexForVisible: 1 };
 
 export function ButtonPickerScreen({
@@ -88,10 +92,7 @@ export function ButtonPickerScreen({
       {deniedPermission && (
         <PermissionSheet
           permission={deniedPermission}
-          includesScreenCapture={
-            deniedSlot.type === 'screenRecordMic' ||
-            deniedSlot.type === 'screenRecordInternal'
-          }
+          includesScreenCapture={isScreenRecordButton(deniedSlot.type)}
           onClose={() => setDeniedSlot(null)}
         />
       )}

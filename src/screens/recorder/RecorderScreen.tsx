@@ -1,9 +1,4 @@
-import {
-  Suspense,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -70,23 +65,21 @@ export function RecorderScreen({ onClose }: RecorderScreenProps): ReactElement {
       );
     }
     return (
-      <Suspense>
-        <BottomFade fadeHeight={FADE_HEIGHT}>
-          <FlatList
-            data={recordings}
-            contentContainerStyle={styles.list}
-            renderItem={({ item }) => (
-              <RecordingRow
-                recording={item}
-                playback={playback?.recordingId === item.id ? playback : null}
-                controls={controls}
-                canPlay={!isRecording}
-                onDelete={setRecordingToDelete}
-              />
-            )}
-          />
-        </BottomFade>
-      </Suspense>
+      <BottomFade fadeHeight={FADE_HEIGHT}>
+        <FlatList
+          data={recordings}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <RecordingRow
+              recording={item}
+              playback={playback?.recordingId === item.id ? playback : null}
+              controls={controls}
+              canPlay={!isRecording}
+              onDelete={setRecordingToDelete}
+            />
+          )}
+        />
+      </BottomFade>
     );
   };
 

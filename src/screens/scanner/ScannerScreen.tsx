@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PermissionSheet } from '../../components/PermissionSheet';
-import { useHasPermission } from '../../hooks/useHasPermission';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectIsGranted } from '../../store/selectors';
 import { ToolScreen } from '../tools/ToolScreen';
 import { CameraScanner } from './CameraScanner';
 
@@ -19,19 +19,16 @@ export function ScannerScreen({
   onClose,
 }: ScannerScreenProps): ReactElement {
   const { t } = useTranslation();
-  const hasPermission = useHasPermission('camera');
-  const isPermissionKnown = useAppSelector(
-    ({ device }) => device.grantedPermissions !== null,
-  );
+  const isGranted = useAppSelector(state => selectIsGranted(state, 'camera'));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      {hasPermission ? (
+      {isGranted ? (
         <CameraScanner onSearch={onSearch} onClose={onClose} />
       ) : (
         <ToolScreen title={t('scanner.title')} onClose={onClose}>
-          {isPermissionKnown ? (
+          {isGranted === false ? (
             <EmptyState
               icon="scan-qr-code"
               title={t('scanner.denied.title')}

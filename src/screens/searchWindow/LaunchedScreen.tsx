@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { EngineSheet } from '../../components/EngineSheet';
 import { PermissionSheet } from '../../components/PermissionSheet';
+import { isScreenRecordButton } from '../../constants/buttons';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { chooseEngine, selectEngineId } from '../../store/searchThunks';
@@ -36,7 +37,7 @@ export function LaunchedScreen({
     return (
       <PermissionSheet
         permission={permission}
-        includesScreenCapture={text.startsWith('screenRecord')}
+        includesScreenCapture={isScreenRecordButton(text)}
         onClose={finish}
       />
     );

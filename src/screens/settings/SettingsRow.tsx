@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import type { IconName } from '../../types/icon';
@@ -15,7 +15,7 @@ interface SettingsRowProps {
 
 export function SettingsRow({
   icon,
-  trailing = <Icon name="chevron-right" size={20} color="onSurfaceVariant" />,
+  trailing = <Chevron />,
   ...rowProps
 }: SettingsRowProps): ReactElement {
   return (

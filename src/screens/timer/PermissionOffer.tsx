@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { PermissionSheet } from '../../components/PermissionSheet';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
+import { selectIsGranted } from '../../store/selectors';
 import { CARD_RADIUS } from '../../theme/theme';
 import type { PermissionId } from '../../types/permission';
 
@@ -16,10 +17,8 @@ const TIMER_PERMISSIONS = ['notifications', 'exactAlarms'] as const;
 export function PermissionOffer(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const missingPermission = useAppSelector(({ device }) =>
-    TIMER_PERMISSIONS.find(
-      id => device.grantedPermissions?.includes(id) === false,
-    ),
+  const missingPermission = useAppSelector(state =>
+    TIMER_PERMISSIONS.find(id => selectIsGranted(state, id) === false),
   );
   const [sheetPermission, setSheetPermission] = useState<PermissionId>();
   return (

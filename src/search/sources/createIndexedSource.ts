@@ -1,6 +1,7 @@
 import type { AppStore } from '../../store/createStore';
 import type { RecentUse } from '../../types/history';
 import { createEmitter } from '../../utils/createEmitter';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { yieldToInput } from '../../utils/yieldToInput';
 import {
   createSearchIndexInBatches,
@@ -45,10 +46,10 @@ export function createIndexedSource<Item extends SearchItem>(
   loadItems: () => Promise<Item[]>,
 ): IndexedSource<Item> {
   const changes = createEmitter();
+  const enqueueLoad = createSerialQueue();
   let state: IndexState<Item> = { status: 'loading' };
   let isStale = true;
   let activeSearchCount = 0;
-  let pendingLoad = Promise.resolve();
 
   async function loadIndex(): Promise<void> {
     if (!isStale) {
@@ -69,8 +70,7 @@ export function createIndexedSource<Item extends SearchItem>(
   }
 
   function prepare(): Promise<void> {
-    pendingLoad = pendingLoad.then(loadIndex);
-    return pendingLoad;
+    return enqueueLoad(loadIndex);
   }
 
   function findGroup({

@@ -1,10 +1,11 @@
 import type { Services } from '../../services';
 import type { AppStore, RootState } from '../../store/createStore';
+import { selectIsGranted } from '../../store/selectors';
 import { watchState } from '../../store/watchState';
 import { reportError } from '../../utils/telemetry';
 import { yieldToInput } from '../../utils/yieldToInput';
 import { createFileIndex, type FileHit } from '../files/fileIndex';
-import { requirePermission, selectIsGranted } from './requirePermission';
+import { requirePermission } from './requirePermission';
 import type { ResultGroup, SearchSource } from './searchSource';
 
 const GROUP_STATUSES = {

@@ -1,15 +1,8 @@
 import type { AppStore, RootState } from '../../store/createStore';
+import { selectIsGranted } from '../../store/selectors';
 import { restartOnChange } from '../../store/watchState';
 import type { PermissionId } from '../../types/permission';
 import type { SearchSource } from './searchSource';
-
-/** Undefined until the permissions have been read. */
-export function selectIsGranted(
-  state: RootState,
-  permission: PermissionId,
-): boolean | undefined {
-  return state.device.grantedPermissions?.includes(permission);
-}
 
 /** Wraps `source` so that it reads nothing, and reports `denied`, without `permission`. */
 export function requirePermission<Result>(

@@ -1,9 +1,5 @@
 import type { FileSystemService } from '../fileSystem';
-
-type Library = typeof import('@dr.pogodin/react-native-fs');
-
-const loadLibrary = (): Promise<Library> =>
-  import('@dr.pogodin/react-native-fs');
+import { loadFileSystem } from './loadFileSystem';
 
 /** Each volume holds this app's `<root>/Android/data/<package>/files`. */
 const APP_DIRECTORY_SUFFIX = /\/Android\/data\/.*$/;
@@ -11,7 +7,7 @@ const APP_DIRECTORY_SUFFIX = /\/Android\/data\/.*$/;
 export const androidFileSystem: FileSystemService = {
   async listStorageRoots() {
     const { ExternalStorageDirectoryPath, getAllExternalFilesDirs } =
-      await loadLibrary();
+      await loadFileSystem();
     const volumeRoots = (await getAllExternalFilesDirs()).map(path =>
       path.replace(APP_DIRECTORY_SUFFIX, ''),
     );
@@ -19,7 +15,7 @@ export const androidFileSystem: FileSystemService = {
   },
 
   async readDirectory(path) {
-    const { readDir } = await loadLibrary();
+    const { readDir } = await loadFileSystem();
     return (await readDir(path)).map(entry => ({
       name: entry.name,
       isDirectory: entry.isDirectory(),
@@ -30,7 +26,7 @@ export const androidFileSystem: FileSystemService = {
   },
 
   async readModifiedAtMs(path) {
-    const { stat } = await loadLibrary();
+    const { stat } = await loadFileSystem();
     return (await stat(path)).mtime.getTime();
   },
 };

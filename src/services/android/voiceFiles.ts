@@ -3,16 +3,11 @@ import { format } from 'date-fns/format';
 import NativePerchRecorder from '../../specs/NativePerchRecorder';
 import { createId } from '../../utils/createId';
 import type { Recording } from '../recorder';
+import { loadFileSystem } from './loadFileSystem';
 
 /** `<createdAtMs>_<id>.aac` while recording; `_<durationMs>` is added once measured. */
 const FILE_NAME = /^(\d+)_([\da-f-]+)(?:_(\d+))?\.aac$/;
 const FILE_SCHEME = 'file://';
-
-function loadFileSystem(): Promise<
-  typeof import('@dr.pogodin/react-native-fs')
-> {
-  return import('@dr.pogodin/react-native-fs');
-}
 
 async function ensureDirectory(): Promise<string> {
   const { DocumentDirectoryPath, mkdir } = await loadFileSystem();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../components/Icon';
+import { Chevron } from '../../../components/Chevron';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { ENGINES } from '../../../constants/engines';
@@ -25,9 +25,6 @@ interface ResultRowViewProps {
 export function ResultRowView({ row }: ResultRowViewProps): ReactElement {
   const { t } = useTranslation();
   const { searchWeb, showScope, showSheet } = useSearchActions();
-  const chevron = (
-    <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
-  );
 
   switch (row.type) {
     case 'answer':
@@ -56,7 +53,7 @@ export function ResultRowView({ row }: ResultRowViewProps): ReactElement {
           title={t('search.filesAccess.title')}
           subtitle={t('search.filesAccess.subtitle')}
           leading={<IconTile icon="folder-lock" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() =>
             showSheet({ type: 'permission', permission: 'allFiles' })
           }
@@ -67,7 +64,7 @@ export function ResultRowView({ row }: ResultRowViewProps): ReactElement {
         <ListRow
           title={t('search.allHistory')}
           leading={<LeadingIcon name="list" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() => showScope('history')}
         />
       );
@@ -80,7 +77,7 @@ export function ResultRowView({ row }: ResultRowViewProps): ReactElement {
           })}
           maxLineCount={1}
           leading={<IconTile icon="search" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() => searchWeb(row.query)}
         />
       );
